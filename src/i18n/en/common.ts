@@ -1,0 +1,46 @@
+export const common = {
+  appName: 'Rodestead',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  save: 'Save',
+  percent: '%{n} %',
+  bearing: '%{degrees}°T',
+  scope: '%{ratio}:1',
+};
+
+export const units = {
+  m: 'm',
+  cm: 'cm',
+  ft: 'ft',
+  in: 'in',
+  fathom: 'fm',
+  shot: 'shots',
+  nm: 'NM',
+  mm: 'mm',
+  gaugeIn: 'in',
+  kg: 'kg',
+  lb: 'lb',
+  t: 't',
+  kn: 'kn',
+  kmh: 'km/h',
+  mph: 'mph',
+  mps: 'm/s',
+  deg: '°T',
+  m3: 'm³',
+  l: 'litres',
+  ft3: 'ft³',
+  second: 's',
+  minute: 'min',
+  hour: 'h',
+  day: 'days',
+};
+
+export const field = {
+  empty: 'Enter a number from %{min} to %{max}.',
+  notANumber: 'That is not a number. Enter one from %{min} to %{max}.',
+  wrongUnit: 'That unit does not fit here. Enter %{min} to %{max}.',
+  outOfRange: 'Must be from %{min} to %{max}.',
+};
