@@ -1,0 +1,65 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Fix } from '../../lib/watch/fix';
+import { isStale, validFix } from '../../lib/watch/intake';
+import type { LocationMode, Phone, Stop } from '../ports';
+import type { Outputs } from './outputs';
+import { createSignal } from './signal';
+
+export interface Arrival {
+  fix: Fix;
+  arrivedAt: number;
+}
+
+/** The one receiver, shared by marking, the watch and the crew's arrow. It drops invalid and stale fixes. */
+export interface Gps {
+  /** Runs the receiver at least in this mode until stopped. */
+  need: (mode: Exclude<LocationMode, 'off'>) => Stop;
+  onFix: (listener: (fix: Fix) => void) => Stop;
+  newest: StoreApi<Arrival | null>;
+  /** Tells the system the mode again: after a long silence, a new permission or a launch. */
+  restart: () => void;
+}
+
+export function createGps({ clock, location }: Phone, outputs: Outputs): Gps {
+  const newest = createStore<Arrival | null>(() => null);
+  const fixes = createSignal<Fix>();
+  const receiver = outputs.open('location', location.setMode);
+  const needs = new Set<{ mode: LocationMode }>();
+  let previousAt: number | null = null;
+
+  function setMode() {
+    const isNeeded = (mode: LocationMode) => [...needs].some((need) => need.mode === mode);
+    receiver.set((['background', 'foreground'] as const).find(isNeeded) ?? 'off');
+    if (needs.size === 0) previousAt = null;
+  }
+
+  fixes.on((fix) => newest.setState({ fix, arrivedAt: clock.now() }, true));
+  location.onFixes((batch) => {
+    for (const raw of batch) {
+      const fix = validFix(raw);
+      if (!fix) continue;
+      const stale = isStale(fix, previousAt, clock.now());
+      previousAt = fix.at;
+      if (!stale) fixes.emit(fix);
+    }
+  });
+
+  return {
+    newest,
+    onFix: fixes.on,
+    need(mode) {
+      const need = { mode };
+      needs.add(need);
+      setMode();
+      return () => {
+        needs.delete(need);
+        setMode();
+      };
+    },
+    restart() {
+      setMode();
+      receiver.again();
+    },
+  };
+}

@@ -1,0 +1,98 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import type { Clock } from '../ports';
+import { createSwitch } from './signal';
+
+/** A call that has not answered in this time has failed, and a failed one is made again this often. */
+const RETRY_MS = 5_000;
+
+export type Fault = 'location' | 'sound' | 'notices' | 'storage' | 'pulse' | 'vibration' | 'screen';
+
+/** Something on the phone that is kept in the state asked for, whatever its calls do. */
+export interface Output<T> {
+  set: (value: T) => void;
+  /** Asks for the same state again, in case the system has undone it. */
+  again: () => void;
+}
+
+export interface Outputs {
+  open: <T>(fault: Fault, apply: (value: T) => Promise<void>) => Output<T>;
+  /** Makes overdue calls again. A timer does this too, but a locked phone runs no timers. */
+  retry: () => void;
+  /** What is failing now. */
+  faults: StoreApi<Fault[]>;
+}
+
+interface Call {
+  fault: Fault;
+  madeAt: number;
+  failed: boolean;
+  make: () => void;
+}
+
+/** Turns a throw into a rejection. */
+export async function attempt<T>(call: () => Promise<T>): Promise<T> {
+  return call();
+}
+
+export function createOutputs(clock: Clock): Outputs {
+  const faults = createStore<Fault[]>(() => []);
+  const unsettled = new Set<Call>();
+  const setTimer = createSwitch(() => clock.everySecond(retry));
+
+  function review() {
+    setTimer(unsettled.size > 0);
+    const failing = [...new Set([...unsettled].filter((call) => call.failed).map((call) => call.fault))];
+    if (!shallow(failing, faults.getState())) faults.setState(failing, true);
+  }
+
+  function retry() {
+    for (const call of unsettled) {
+      if (Math.abs(clock.now() - call.madeAt) < RETRY_MS) continue;
+      call.failed = true;
+      call.make();
+      review();
+    }
+  }
+
+  function open<T>(fault: Fault, apply: (value: T) => Promise<void>): Output<T> {
+    let wanted: { value: T } | null = null;
+    const call: Call = { fault, madeAt: 0, failed: false, make };
+
+    function make() {
+      const asked = wanted;
+      if (!asked) return;
+      call.madeAt = clock.now();
+      unsettled.add(call);
+      setTimer(true);
+      const finish = (failed: boolean) => {
+        if (asked === wanted) {
+          call.failed = failed;
+          if (!failed) unsettled.delete(call);
+          review();
+        } else if (!unsettled.has(call)) {
+          // An old call that finishes last may have undone the newer one, say by starting a muted siren.
+          make();
+        }
+      };
+      attempt(() => apply(asked.value)).then(
+        () => finish(false),
+        () => finish(true),
+      );
+    }
+
+    return {
+      set(value) {
+        if (wanted && wanted.value === value) return;
+        wanted = { value };
+        make();
+      },
+      again() {
+        if (!unsettled.has(call)) make();
+      },
+    };
+  }
+
+  return { open, retry, faults };
+}

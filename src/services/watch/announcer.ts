@@ -1,0 +1,46 @@
+import { t } from '../../i18n';
+import { describeCause } from '../../i18n/describeCause';
+import type { LogEntry } from '../../lib/watch/log';
+import { ringingCauses } from '../../lib/watch/status';
+import type { Cause, Watch } from '../../lib/watch/watch';
+import type { Runtime } from '../runtime';
+import { createSwitch } from '../runtime/signal';
+
+export const SIREN_NOTICE = 'watch.siren';
+/** A notice's sound lasts under 30 s, and may be the only way left to make a noise. */
+const REPEAT_MS = 30_000;
+
+function stillWarns(watch: Watch, cause: Cause): boolean {
+  if (cause === 'noGps') return watch.gpsLost;
+  return cause === 'battery' ? watch.batteryWarnings > 0 : watch.outsideCount > 0;
+}
+
+/** Sends chimes and sirens out by every way at once. */
+export function createAnnouncer({ alerts, noticeSlot, preferences }: Runtime) {
+  const setSiren = createSwitch(alerts.holdSiren);
+  const sirenNotice = noticeSlot(SIREN_NOTICE);
+  const chimeNotice = noticeSlot('watch.chime');
+  let chimedFor: Cause | null = null;
+
+  function content(tone: 'chime' | 'siren', cause: Cause, watch: Watch) {
+    const body = describeCause(cause, watch, preferences().unit);
+    return { title: t(`alarm.${tone}.${cause}`), body, tone, at: null, mutable: tone === 'siren' };
+  }
+
+  return (watch: Watch | null, entries: LogEntry[]) => {
+    const [worst] = watch ? ringingCauses(watch) : [];
+    setSiren(worst !== undefined);
+    if (watch && worst) {
+      const round = Math.floor((watch.awakeAt - (watch.alarms[worst]?.since ?? 0)) / REPEAT_MS);
+      sirenNotice(`${worst} ${round}`, () => content('siren', worst, watch));
+    } else sirenNotice(null);
+
+    for (const entry of entries) {
+      if (!watch || entry.kind !== 'chime') continue;
+      chimedFor = entry.cause;
+      alerts.chime();
+      chimeNotice(`${entry.cause} ${entry.at}`, () => content('chime', entry.cause, watch));
+    }
+    if (!watch || !chimedFor || !stillWarns(watch, chimedFor)) chimeNotice(null);
+  };
+}

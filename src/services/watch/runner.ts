@@ -1,0 +1,179 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { t } from '../../i18n';
+import type { Berth } from '../../lib/fence/berth';
+import { withRecent } from '../../lib/track/drift';
+import { extended, NO_TRACK, type Track } from '../../lib/track/track';
+import { arm, step, type Outcome, type WatchEvent } from '../../lib/watch/engine';
+import type { Fix } from '../../lib/watch/fix';
+import { isDue, markingFitness } from '../../lib/watch/intake';
+import { NO_GPS_MS } from '../../lib/watch/limits';
+import { logged, type Edit, type LogEntry } from '../../lib/watch/log';
+import { fixAgeMs } from '../../lib/watch/status';
+import type { Watch } from '../../lib/watch/watch';
+import type { Runtime } from '../runtime';
+import { createSwitch } from '../runtime/signal';
+import { createAnnouncer, SIREN_NOTICE } from './announcer';
+import { ARMED, createArchive } from './archive';
+import { createHeldNotices } from './heldNotices';
+import { createPhoneCare } from './phoneCare';
+
+export interface WatchView {
+  /** Null while disarmed. A new object every second, so select its parts. */
+  watch: Watch | null;
+  /** The armed berth, or the last one, kept for re-arming. */
+  berth: Berth | null;
+  track: Track;
+  /** The last minute's fixes. */
+  recent: Fix[];
+  log: LogEntry[];
+}
+
+export interface WatchRunner {
+  view: StoreApi<WatchView>;
+  /** Settles once all that was stored is back. A stored watch is running before then. */
+  ready: Promise<void>;
+  /** Starts a watch, and a track, at a new berth. */
+  arm: (berth: Berth) => void;
+  rearm: () => void;
+  edit: (edit: Edit, berth: Berth) => void;
+  mute: () => void;
+  disarm: () => void;
+  /** Hands the engine a fix that has already passed the checks and the pace. */
+  take: (fix: Fix) => void;
+}
+
+/** Feeds the engine and carries out what it decides: sound first, then notices, storage and the screen. */
+export function createWatchRunner(runtime: Runtime): WatchRunner {
+  const { phone, gps, heartbeat, readiness, records } = runtime;
+  const view = createStore<WatchView>(() => ({
+    watch: null,
+    berth: null,
+    track: NO_TRACK,
+    recent: [],
+    log: [],
+  }));
+  const archive = createArchive(records);
+  const announce = createAnnouncer(runtime);
+  const holdNotices = createHeldNotices(runtime);
+  const careForPhone = createPhoneCare(runtime, (battery) => send({ type: 'battery', battery }));
+  const lostNotice = runtime.noticeSlot('watch.lost');
+  const take = (fix: Fix) => send({ type: 'fix', fix });
+  let takenAt: number | null = null;
+  let silentMinutes = 0;
+  let historyIsBack = false;
+
+  const setWatching = createSwitch(() => {
+    takenAt = null;
+    const stops = [gps.onFix(pace), gps.need('background'), heartbeat(beat), careForPhone()];
+    return () => stops.forEach((stop) => stop());
+  });
+
+  function pace(fix: Fix) {
+    if (!isDue(fix, takenAt)) return;
+    takenAt = fix.at;
+    take(fix);
+  }
+
+  function beat(now: number) {
+    send({ type: 'tick' });
+    const { watch } = view.getState();
+    const minutes = watch ? Math.floor(fixAgeMs(watch, now) / NO_GPS_MS) : 0;
+    // The system can end location updates without a word.
+    if (minutes > silentMinutes) gps.restart();
+    silentMinutes = minutes;
+  }
+
+  function carryOut(watch: Watch | null, entries: LogEntry[], changes: Partial<WatchView>) {
+    announce(watch, entries);
+    holdNotices(watch);
+    setWatching(watch !== null);
+
+    const before = view.getState();
+    const log = entries.length > 0 ? logged(before.log, entries) : before.log;
+    const after = { ...before, ...changes, watch, berth: watch?.berth ?? before.berth, log };
+    archive.keepPieces(after.track.closed, before.track.closed);
+    if (watch) archive.keepArmed(watch, after.track.open, entries.length > 0);
+    else if (after.berth) archive.keepDisarmed(after.berth, after.track.open);
+    if (entries.length > 0 && historyIsBack) archive.keepLog(log);
+    view.setState(after, true);
+  }
+
+  function send(event: WatchEvent) {
+    const { watch: before, track, recent } = view.getState();
+    if (!before) return;
+    const { watch, entries } = step(before, event, phone.clock.now());
+    const placed = watch.fix === before.fix ? null : watch.fix;
+    const moved = placed && {
+      track: extended(track, placed, watch.awakeAt),
+      recent: withRecent(recent, placed),
+    };
+    carryOut(watch, entries, moved ?? {});
+  }
+
+  function begin({ watch, entries }: Outcome, track: Track) {
+    lostNotice(null);
+    carryOut(watch, entries, { track, recent: [] });
+    const { battery } = readiness.condition.getState();
+    if (battery) send({ type: 'battery', battery });
+    const newest = gps.newest.getState();
+    if (newest && markingFitness(newest.fix, watch.awakeAt - newest.arrivedAt) !== 'old') pace(newest.fix);
+  }
+
+  function armAt(berth: Berth, track: Track) {
+    // iOS may refuse a first sound from the background, and the skipper hears how loud the phone is.
+    runtime.alerts.chime();
+    takenAt = null;
+    begin(arm(phone.newId(), berth, phone.clock.now()), track);
+  }
+
+  async function restore() {
+    const armed = await archive.loadArmed();
+    if (armed) {
+      begin(step(armed.watch, { type: 'relaunch' }, phone.clock.now()), {
+        closed: [],
+        open: armed.openPiece,
+      });
+    } else if (records.unreadable.getState().some(({ name }) => name === ARMED.name)) {
+      const words = { title: t('alarm.lost.title'), body: t('alarm.lost.body') };
+      lostNotice('lost', () => ({ ...words, tone: 'siren', at: null, mutable: false }));
+      runtime.alerts.chime();
+    } else {
+      announce(null, []);
+      holdNotices(null);
+    }
+
+    const { disarmed, closed, log } = await archive.loadHistory();
+    const { berth, track, log: sinceLaunch } = view.getState();
+    view.setState({
+      berth: berth ?? disarmed?.berth ?? null,
+      track: {
+        closed: [...closed, ...track.closed],
+        open: armed ? track.open : (disarmed?.openPiece ?? null),
+      },
+      log: logged(log, sinceLaunch),
+    });
+    historyIsBack = true;
+    if (sinceLaunch.length > 0) archive.keepLog(view.getState().log);
+  }
+
+  phone.notices.onMute((id) => {
+    if (id === SIREN_NOTICE) send({ type: 'mute' });
+  });
+
+  return {
+    view,
+    ready: restore(),
+    take,
+    arm: (berth) => armAt(berth, NO_TRACK),
+    rearm() {
+      const { watch, berth, track } = view.getState();
+      if (berth && !watch) armAt(berth, track);
+    },
+    edit: (edit, berth) => send({ type: 'edit', edit, berth }),
+    mute: () => send({ type: 'mute' }),
+    disarm() {
+      if (view.getState().watch) carryOut(null, [{ at: phone.clock.now(), kind: 'disarmed' }], {});
+    },
+  };
+}
