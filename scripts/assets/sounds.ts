@@ -55,5 +55,6 @@ export const SOUNDS = {
     0.6,
     sampled(1.6, (timeS) => bell(1047, timeS) + bell(784, timeS - 0.28)),
   ),
-  'silence.wav': rest(2),
+  // Each turn of the loop is an extra tick, so it is not kept short.
+  'silence.wav': rest(10),
 };
