@@ -1,0 +1,58 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { z } from 'zod';
+
+import { faultsIn, megabytes } from './bundle';
+
+const ROOT = join(__dirname, '../..');
+const OUT = join(ROOT, 'out/release');
+const PLATFORMS = ['android', 'ios'] as const;
+
+const metadataSchema = z.object({
+  fileMetadata: z.record(z.enum(PLATFORMS), z.object({ bundle: z.string() })),
+});
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+function readExported(path: string): unknown {
+  return JSON.parse(readFileSync(join(OUT, path), 'utf8'));
+}
+
+const compiles = !(process.platform === 'linux' && process.arch.startsWith('arm'));
+if (!compiles)
+  console.log("Hermes's compiler does not run on Arm Linux, so the bytecode's size is not checked.");
+
+execFileSync(
+  process.execPath,
+  [
+    require.resolve('expo/bin/cli'),
+    'export',
+    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+    '--source-maps',
+    '--output-dir',
+    OUT,
+    ...(compiles ? [] : ['--no-bytecode']),
+  ],
+  {
+    cwd: ROOT,
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+  },
+);
+
+const { fileMetadata } = metadataSchema.parse(readExported('metadata.json'));
+
+for (const platform of PLATFORMS) {
+  const { bundle } = fileMetadata[platform];
+  const { sources } = sourceMapSchema.parse(readExported(`${bundle}.map`));
+  const bytes = statSync(join(OUT, bundle)).size;
+  console.log(
+    `${platform}: ${megabytes(bytes)} of ${compiles ? 'bytecode' : 'JavaScript'} from ${sources.length} files`,
+  );
+
+  for (const fault of faultsIn({ sources, bytecodeBytes: compiles ? bytes : null })) {
+    console.error(`The ${platform} bundle cannot be released: ${fault}.`);
+    process.exitCode = 1;
+  }
+}
