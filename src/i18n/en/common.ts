@@ -9,6 +9,12 @@ export const common = {
   percent: '%{n} %',
   bearing: '%{degrees}°T',
   scope: '%{ratio}:1',
+  position: {
+    north: '%{degrees}°%{minutes}′N',
+    south: '%{degrees}°%{minutes}′S',
+    east: '%{degrees}°%{minutes}′E',
+    west: '%{degrees}°%{minutes}′W',
+  },
 };
 
 export const units = {

@@ -8,7 +8,7 @@ export const ready = {
   },
   chipReady: 'Ready',
   chipUnknown: 'Unchecked',
-  chipFaults: '%{count} to fix',
+  chipFaults: '%{n} to fix',
   chipLabel: 'Will it wake me? %{state}',
   inOrder: 'In order',
   ringer:

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+
+import type { Berth, Mark, Sector } from '../../lib/fence/berth';
+import { fenceOf } from '../../lib/fence/fence';
+import type { Track } from '../../lib/track/track';
+import { Plot } from '../plot/Plot';
+
+interface Props {
+  berth: Berth;
+  boat: Mark | null;
+  track?: Track;
+  onSector?: (sector: Sector) => void;
+}
+
+/** A fence that is not guarding the boat yet, so it is never drawn in SAFE's green. */
+export function BerthPreview({ berth, ...scene }: Props) {
+  const fence = useMemo(() => fenceOf(berth), [berth]);
+  return <Plot fence={fence} loaM={berth.loaM} colour="accent" style={{ minHeight: 260 }} {...scene} />;
+}

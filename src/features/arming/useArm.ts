@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import { useApp, useUnit } from '../../hooks/useApp';
+import { t } from '../../i18n';
+import type { Berth } from '../../lib/fence/berth';
+import { trespassOf } from '../../lib/fence/objections';
+import { isVague, type Fix } from '../../lib/watch/fix';
+import { markingFitness } from '../../lib/watch/intake';
+import { blocksArming } from '../../lib/watch/readiness';
+import type { Runtime } from '../../services/runtime';
+import { failingIn } from '../../services/runtime/readiness';
+import { useConfirm } from '../../ui/useConfirm';
+import { useOpenReadiness } from '../ready/useReadiness';
+import { describeTrespass } from './words';
+
+/** After this the watch is armed without a fix, and says NO GPS: better than a skipper who thinks it is on. */
+const LONGEST_WAIT_S = 3;
+
+function whereSheIs({ gps, phone }: Runtime): Promise<Fix | null> {
+  const newest = gps.newest.getState();
+  if (newest && markingFitness(newest.fix, phone.clock.now() - newest.arrivedAt) !== 'old') {
+    return Promise.resolve(newest.fix);
+  }
+  return new Promise((resolve) => {
+    let waitedS = 0;
+    const finish = (fix: Fix | null) => {
+      stops.forEach((stop) => stop());
+      resolve(fix);
+    };
+    const count = () => {
+      if ((waitedS += 1) >= LONGEST_WAIT_S) finish(null);
+    };
+    const stops = [gps.onFix(finish), gps.need('foreground'), phone.clock.everySecond(count)];
+  });
+}
+
+/** The one way to start a watch: say first if she is outside it, then ask "Will it wake me?" if need be. */
+export function useArm() {
+  const { runtime, settings } = useApp();
+  const unit = useUnit();
+  const confirm = useConfirm();
+  const openReadiness = useOpenReadiness();
+  const [busy, setBusy] = useState(false);
+  const failing = () => failingIn(runtime.readiness.condition.getState());
+
+  async function arm(berth: Berth, start: (berth: Berth) => void) {
+    if (failing().some(blocksArming)) {
+      openReadiness();
+      return;
+    }
+    setBusy(true);
+    const fix = await whereSheIs(runtime);
+    setBusy(false);
+
+    const trespass = fix && !isVague(fix) && trespassOf(berth, fix);
+    const text = trespass && describeTrespass(trespass, unit);
+    if (text && !(await confirm({ title: t('arming.trespass.title'), text, yes: t('arming.armAnyway') })))
+      return;
+    start(berth);
+    if (failing().length > 0 || !settings.getState().readinessSeen) openReadiness();
+  }
+
+  return { busy, arm };
+}

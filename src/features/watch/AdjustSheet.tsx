@@ -1,0 +1,88 @@
+import { Fragment } from 'react';
+import { Divider } from 'react-native-paper';
+
+import { useUnit } from '../../hooks/useApp';
+import { t } from '../../i18n';
+import { formatQuantity } from '../../i18n/format';
+import { formatPosition } from '../../i18n/formatPosition';
+import { fenceTypeOf, type Berth } from '../../lib/fence/berth';
+import { Card } from '../../ui/Card';
+import type { IconName } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+import { BlindSpot } from '../arming/BlindSpot';
+import { describeSector, fenceSum, fenceTitle } from '../arming/words';
+import { useEdit, type SheetEdit } from './useEdit';
+
+interface Entry {
+  edit: SheetEdit;
+  index?: number;
+  icon: IconName;
+  title: string;
+  detail: string;
+}
+
+export function AdjustSheet({ berth, onChosen }: { berth: Berth; onChosen: () => void }) {
+  const unit = useUnit();
+  const openEditor = useEdit(berth);
+  const type = fenceTypeOf(berth);
+
+  const entries: Entry[] = [
+    {
+      edit: 'tolerance',
+      icon: 'arrow-expand-horizontal',
+      title: t('arming.tolerance.title'),
+      detail: formatQuantity(berth.toleranceM, unit, 1),
+    },
+    ...berth.marks.map((mark, index): Entry => ({
+      edit: 'mark',
+      index,
+      icon: 'crosshairs-gps',
+      title: t(
+        type !== 'corridor'
+          ? 'watch.adjust.mark'
+          : index
+            ? 'watch.adjust.secondMark'
+            : 'watch.adjust.firstMark',
+      ),
+      detail: formatPosition(mark),
+    })),
+  ];
+  if (type !== 'ring') {
+    const lengths = berth.rodes.map(({ chainM, ropeM }) => formatQuantity(chainM + ropeM, unit, 1));
+    entries.push(
+      {
+        edit: 'rode',
+        icon: 'link-variant',
+        title: t(type === 'ball' ? 'watch.adjust.pennant' : 'watch.adjust.rode'),
+        detail: lengths.join(' / '),
+      },
+      {
+        edit: 'sector',
+        icon: 'angle-acute',
+        title: t('arming.sector.title'),
+        detail: describeSector(berth.sector),
+      },
+    );
+  }
+
+  return (
+    <Sheet title={fenceTitle(berth, unit)} subtitle={fenceSum(berth, unit)}>
+      <Card flush>
+        {entries.map(({ edit, index, ...words }, position) => (
+          <Fragment key={words.title}>
+            {position > 0 && <Divider />}
+            <ListRow
+              {...words}
+              onPress={() => {
+                onChosen();
+                openEditor(edit, index);
+              }}
+            />
+          </Fragment>
+        ))}
+      </Card>
+      <BlindSpot type={type} />
+    </Sheet>
+  );
+}

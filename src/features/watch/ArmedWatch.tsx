@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+
+import { useOpenSheet, useWatch } from '../../hooks/useApp';
+import { t } from '../../i18n';
+import type { Berth } from '../../lib/fence/berth';
+import { fenceOf, type Fence } from '../../lib/fence/fence';
+import type { Status } from '../../lib/watch/status';
+import { IconButton } from '../../ui/IconButton';
+import { Sheet } from '../../ui/Sheet';
+import { Plot } from '../plot/Plot';
+import { FenceCard } from './FenceCard';
+import { LogCard } from './LogCard';
+import { Readouts } from './Readouts';
+import { STATUS_LOOKS, StatusBanner } from './StatusBanner';
+import { useStatusDetail } from './useStatus';
+import { WatchActions } from './WatchActions';
+import { WatchChips } from './WatchChips';
+import { WatchLayout } from './WatchLayout';
+import { WatchNotes } from './WatchNotes';
+
+// Each part selects what it shows, so a fix redraws the plot and the readouts and nothing else.
+
+function Banner({ status }: { status: Status }) {
+  const openSheet = useOpenSheet();
+  const openLog = () =>
+    void openSheet(() => (
+      <Sheet title={t('log.title')}>
+        <LogCard />
+      </Sheet>
+    ));
+  return (
+    <StatusBanner
+      word={t(`watch.status.${status}`)}
+      detail={useStatusDetail(status)}
+      look={STATUS_LOOKS[status]}
+    >
+      <IconButton icon="history" label={t('log.title')} onPress={openLog} />
+    </StatusBanner>
+  );
+}
+
+const CHIPS = <WatchChips />;
+
+function LivePlot({ fence, loaM, status }: { fence: Fence; loaM: number; status: Status }) {
+  const live = useWatch(({ watch, track }) => ({ boat: watch?.fix ?? null, track }));
+  return (
+    <Plot buttons fence={fence} loaM={loaM} colour={STATUS_LOOKS[status].colour} {...live}>
+      {CHIPS}
+    </Plot>
+  );
+}
+
+function LiveReadouts({ fence }: { fence: Fence }) {
+  const live = useWatch(({ watch }) => ({ boat: watch?.fix ?? null, lastFixAt: watch?.lastFixAt ?? null }));
+  return <Readouts fence={fence} {...live} />;
+}
+
+export function ArmedWatch({ berth, status }: { berth: Berth; status: Status }) {
+  const fence = useMemo(() => fenceOf(berth), [berth]);
+  return (
+    <WatchLayout
+      banner={<Banner status={status} />}
+      plot={<LivePlot fence={fence} loaM={berth.loaM} status={status} />}
+      footer={<WatchActions />}
+    >
+      <WatchNotes berth={berth} />
+      <LiveReadouts fence={fence} />
+      <FenceCard berth={berth} />
+    </WatchLayout>
+  );
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+
+import { useApp, useUnit, useWatch } from '../../hooks/useApp';
+import { useLive } from '../../hooks/useLive';
+import { t } from '../../i18n';
+import { describeCause } from '../../i18n/describeCause';
+import { formatClock, formatDuration } from '../../i18n/format';
+import type { Berth } from '../../lib/fence/berth';
+import { lastGap, sirenThatPassed } from '../../lib/watch/hindsight';
+import type { LogEntry } from '../../lib/watch/log';
+import { blocksArming } from '../../lib/watch/readiness';
+import { failingIn } from '../../services/runtime/readiness';
+import { Button } from '../../ui/Button';
+import { Note } from '../../ui/Note';
+import { Row } from '../../ui/Row';
+import { FaultNote } from '../ready/FaultNote';
+import { useEdit } from './useEdit';
+
+/** What the skipper should know beyond the status word. Most nights it shows nothing. */
+export function WatchNotes({ berth }: { berth: Berth }) {
+  const unit = useUnit();
+  const edit = useEdit(berth);
+  const log = useWatch((view) => view.log);
+  const battery = useWatch(({ watch }) =>
+    watch && (watch.batteryWarnings > 0 || watch.alarms.battery)
+      ? describeCause('battery', watch, unit)
+      : null,
+  );
+  const failing = useLive(useApp().runtime.readiness.condition, failingIn);
+  const [dismissed, setDismissed] = useState<LogEntry[]>([]);
+  const dismiss = (entry: LogEntry) => () => setDismissed([...dismissed, entry]);
+  const gap = lastGap(log);
+  const passed = sirenThatPassed(log);
+  const blind = failing.find((check) => blocksArming(check) || check === 'precise');
+
+  return (
+    <>
+      {blind && <FaultNote check={blind} />}
+      {failing.includes('alwaysOn') && (
+        <Note tone="warn" icon="cellphone-lock" text={t('watch.onlyWhileOpen')} />
+      )}
+      {battery !== null && <Note tone="warn" icon="battery-alert" text={battery} />}
+      {gap && !dismissed.includes(gap) && (
+        <Note
+          tone="warn"
+          icon="sleep"
+          text={t('watch.gap', { duration: formatDuration(gap.forMs), time: formatClock(gap.at) })}
+          onDismiss={dismiss(gap)}
+        />
+      )}
+      {passed && !dismissed.includes(passed) && (
+        <Note
+          tone="accent"
+          text={t('watch.passed.text', { time: formatClock(passed.at) })}
+          onDismiss={dismiss(passed)}
+        >
+          <Row wrap>
+            <Button
+              small
+              kind="outline"
+              label={t('watch.passed.tolerance')}
+              onPress={() => edit('tolerance')}
+              style={{ flexGrow: 1 }}
+            />
+            <Button
+              small
+              kind="outline"
+              label={t('watch.adjust.mark')}
+              onPress={() => edit('mark')}
+              style={{ flexGrow: 1 }}
+            />
+          </Row>
+        </Note>
+      )}
+      {berth.mode === 'ball' && <Note tone="accent" text={t('watch.unverified')} />}
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+export const settings = {
+  units: 'Units',
+  unit: { m: 'Metres', ft: 'Feet' },
+};

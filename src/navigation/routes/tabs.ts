@@ -1,0 +1,3 @@
+export type TabRoutes = {
+  Watch: undefined;
+};

@@ -1,0 +1,34 @@
+import { getLocales } from 'expo-localization';
+
+import type { Services } from '../services';
+import { createRuntime } from '../services/runtime';
+import { createWatchRunner } from '../services/watch/runner';
+import { createSoundTest } from '../services/watch/soundTest';
+import type { App } from '../store/app';
+import { createOverlays } from '../store/overlays';
+import { createSettings } from '../store/settings';
+import { createSetup } from '../store/setup';
+
+/** Wires the runners to the stores. It needs no screen, so a launch in the background keeps the watch too. */
+export function createApp(services: Services): App {
+  const [{ measurementSystem, regionCode }] = getLocales();
+  const usesFeet = measurementSystem ? measurementSystem === 'us' : regionCode === 'US';
+
+  const runtime = createRuntime(services.phone, () => settings.getState());
+  const settings = createSettings(runtime.records, usesFeet ? 'ft' : 'm');
+  const watch = createWatchRunner(runtime);
+  const setup = createSetup(runtime, watch);
+
+  // With no watch to bring back, this ends any location session that an earlier run left with the system.
+  const ready = Promise.all([settings.ready, watch.ready, setup.ready]).then(runtime.gps.restart);
+  return {
+    services,
+    runtime,
+    watch,
+    settings,
+    setup,
+    ready,
+    soundTest: createSoundTest(runtime),
+    overlays: createOverlays(),
+  };
+}

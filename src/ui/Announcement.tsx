@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { Text } from './Text';
+
+/** Unseen text that a screen reader speaks whenever it changes. */
+export function Announcement({ text }: { text: string }) {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (text && process.env.EXPO_OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
+  return (
+    <Text aria-live="assertive" numberOfLines={1} style={styles.unseen}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,81 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { t } from '../i18n';
+import { decimalMark, figure, formatNumber } from '../i18n/format';
+import type { Range } from '../lib/units/range';
+import { readQuantity, type ReadFault } from '../lib/units/readQuantity';
+import { inUnit, type Unit } from '../lib/units/units';
+import { Input, type InputProps } from './Input';
+
+export interface QuantityInputProps extends Omit<InputProps, 'value' | 'onChange' | 'suffix'> {
+  unit: Unit;
+  range: Range;
+  /** In the stored unit. Null is empty, and NaN is text that cannot be read. */
+  value: number | null;
+  onChange: (value: number | null) => void;
+  mostDecimals?: number;
+  /** Says what is wrong at once, an empty field included, as after a failed Save. */
+  insists?: boolean;
+}
+
+function explain(fault: ReadFault, { min, max }: Range, unit: Unit): string {
+  // Rounded inwards, so that both ends of the range named are accepted.
+  const end = (stored: number, round: (value: number) => number) => {
+    const amount = Number(inUnit(stored, unit).toPrecision(12));
+    const per = Math.abs(amount) < 1 ? 100 : Math.abs(amount) < 20 ? 10 : 1;
+    return formatNumber(round(amount * per) / per, 2);
+  };
+  return t(`field.${fault}`, {
+    min: end(min, Math.ceil),
+    max: `${end(max, Math.floor)} ${t(`units.${unit}`)}`,
+  });
+}
+
+/** Holds the text itself and hands out only numbers, so a value that is not retyped is never rounded. */
+export function QuantityInput(props: QuantityInputProps) {
+  const { unit, range, value, onChange, mostDecimals = 2, insists, error, onBlur, ...rest } = props;
+  const [typed, setTyped] = useState<{ text: string; value: number | null; unit: Unit } | null>(null);
+  const [typing, setTyping] = useState(false);
+
+  const unreadable = Number.isNaN(value);
+  const isTyped = typed && Object.is(typed.value, value) && (typed.unit === unit || unreadable);
+  const text = isTyped
+    ? typed.text
+    : value === null || unreadable
+      ? ''
+      : figure(value, unit, mostDecimals).value;
+  const read = (entered: string) => readQuantity(entered, { unit, range, decimalMark });
+
+  function take(entered: string) {
+    const reading = read(entered);
+    const next = reading.fault ? (reading.fault === 'empty' ? null : NaN) : reading.value;
+    setTyped({ text: entered, value: next, unit });
+    onChange(next);
+  }
+
+  // 120 is too long for a boat in metres, and right once the skipper switches to feet.
+  const readAgain = useEffectEvent(() => {
+    if (unreadable) take(text);
+  });
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- the new reading must reach the form too
+  useEffect(() => readAgain(), [unit]);
+
+  const fault = insists || (unreadable && !typing) ? read(text).fault : undefined;
+  return (
+    <Input
+      {...rest}
+      inputMode="decimal"
+      suffix={t(`units.${unit}`)}
+      value={text}
+      error={fault ? explain(fault, range, unit) : error}
+      onChangeText={(entered) => {
+        setTyping(true);
+        take(entered);
+      }}
+      onBlur={(event) => {
+        setTyping(false);
+        onBlur?.(event);
+      }}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import type { TextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+
+import { usePalette } from '../theme/context';
+import type { Colour } from '../theme/palettes';
+import { type } from '../theme/tokens';
+
+interface Props extends TextProps {
+  kind?: keyof typeof type;
+  colour?: Colour;
+  children: ReactNode;
+}
+
+export function Text({ kind = 'body', colour, style, ...rest }: Props) {
+  const palette = usePalette();
+  const color = palette[colour ?? (kind === 'caption' || kind === 'label' ? 'muted' : 'text')];
+  return (
+    <PaperText
+      // Text that is large already would only be cut off if it doubled.
+      maxFontSizeMultiplier={type[kind].fontSize > 20 ? 1.3 : 2}
+      style={[type[kind], { color, flexShrink: 1, fontVariant: ['tabular-nums'] }, style]}
+      {...rest}
+    />
+  );
+}
