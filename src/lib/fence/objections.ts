@@ -37,8 +37,9 @@ export function refusalOf(berth: Berth): Refusal | null {
   const [first, second] = berth.marks;
   if (!second) return null;
   const apartM = distanceM(first, second);
+  const [rode, otherRode = rode] = berth.rodes;
   // The boat's length allows for a stern anchor, and for where aboard the marks were taken.
-  const mostM = berth.rodes.reduce((sumM, out) => sumM + tautReachM(out, berth.lowHeightM), berth.loaM);
+  const mostM = tautReachM(rode, berth.lowHeightM) + tautReachM(otherRode, berth.lowHeightM) + berth.loaM;
   return apartM - mostM > SLACK_M ? { kind: 'marksTooFar', apartM, mostM } : null;
 }
 

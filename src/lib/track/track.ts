@@ -64,6 +64,12 @@ function compacted(pieces: Piece[]): Piece[] {
   return [...pieces.slice(0, at), joined(older, newer), ...rest];
 }
 
+/** The track with its stored pieces put back in front. After a kill, one piece may be stored open and closed. */
+export function rejoined(stored: Piece[], { closed, open }: Track): Track {
+  const firstSerial = (closed[0] ?? open)?.serial ?? Infinity;
+  return { closed: [...stored.filter(({ serial }) => serial < firstSerial), ...closed], open };
+}
+
 /** The track with the boat's newest place on it; the same object if that adds nothing. */
 export function extended(track: Track, { lat, lon }: Position, now: number): Track {
   const { closed, open } = track;
@@ -73,7 +79,7 @@ export function extended(track: Track, { lat, lon }: Position, now: number): Tra
     origin: { lat, lon },
     steps: [[0, 0]],
   });
-  if (!open) return { closed, open: begun(0) };
+  if (!open) return { closed, open: begun((closed.at(-1)?.serial ?? -1) + 1) };
 
   const step = toStep(toPlane(open.origin, { lat, lon }));
   const [lastX, lastY] = open.steps.at(-1) ?? [0, 0];

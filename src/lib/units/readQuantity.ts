@@ -41,12 +41,14 @@ const NUMBER_AND_UNIT = /^([+-]?) ?([.,]?\d[\d.,/ -]*?) ?([^\d.,/ -].*)?$/;
 const FRACTION = /^(?:(\d+)[ -])?(\d+)\/(\d+)$/;
 const GROUPED = /^[1-9]\d{0,2}([., ])\d{3}(\1\d{3})*(?:(?!\1)([.,])\d+)?$/;
 
-/** Undoes what phone keyboards and pasting do: curly quotes, wide digits, ½, odd spaces. */
+/** Undoes what phone keyboards and pasting do: curly quotes, wide and Arabic digits, ½, odd spaces. */
 function plain(text: string): string {
   return text
     .replace(/[¼-¾⅐-⅞]/g, ' $&')
     .replace(/[‘’´`]/g, "'")
     .normalize('NFKC')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/\u066b/g, '.')
     .replace(/′/g, "'")
     .replace(/[“”]|''/g, '"')
     .replace(/[−–]/g, '-')

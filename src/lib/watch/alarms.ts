@@ -37,11 +37,16 @@ function follow(turn: Turn, cause: Cause, holds: boolean): void {
     if (cause !== 'noGps') report(turn, 'passed', cause);
   }
 
-  if (alarm.mutedUntil === null) return;
-  const settledInside = cause === 'drag' && !watch.beyond && now - watch.sideSince >= SETTLED_INSIDE_MS;
-  if (now < alarm.mutedUntil && !settledInside) return;
+  if (alarm.mutedUntil === null || now < alarm.mutedUntil) return;
   if (holds) ring(turn, cause, alarm.since);
   else forget(turn, cause);
+}
+
+/** A muted drag is over once the boat has settled inside, so that its mute cannot swallow the next one. */
+export function closeSettledDrag(turn: Turn): void {
+  const { alarms, beyond, sideSince } = turn.watch;
+  const settled = !beyond && turn.now - sideSince >= SETTLED_INSIDE_MS;
+  if (settled && alarms.drag?.mutedUntil) forget(turn, 'drag');
 }
 
 /** Checks every deadline. It runs after each event, since a locked phone may deliver fixes but no ticks. */
@@ -53,6 +58,7 @@ export function settleAlarms(turn: Turn): void {
 
   const longBeyond = watch.beyond && now - watch.sideSince >= BEYOND_SIREN_MS;
   follow(turn, 'drag', watch.outsideCount >= DRAG_COUNT || longBeyond);
+  closeSettledDrag(turn);
   follow(turn, 'swing', watch.inSector);
   // A relaunch starts the 5 minutes again, but only a fix ends a silence that has already rung.
   const stillSilent = gpsLost && watch.alarms.noGps?.passedAt === null;

@@ -1,7 +1,7 @@
 import type { Berth } from '../fence/berth';
 import { fenceOf, isInSector } from '../fence/fence';
 import { trespassOf } from '../fence/objections';
-import { muteRinging, settleAlarms, takeBattery } from './alarms';
+import { closeSettledDrag, muteRinging, settleAlarms, takeBattery } from './alarms';
 import { isVague, verdictOn, type Fix } from './fix';
 import { GAP_MS } from './limits';
 import type { Edit } from './log';
@@ -18,7 +18,10 @@ export type WatchEvent =
 
 export type Outcome = Pick<Turn, 'watch' | 'entries'>;
 
-function takeSide({ watch, now }: Turn, beyond: boolean): void {
+function takeSide(turn: Turn, beyond: boolean): void {
+  const { watch, now } = turn;
+  // A locked phone may have run no tick while she lay inside.
+  closeSettledDrag(turn);
   if (beyond !== watch.beyond) watch.sideSince = now;
   watch.beyond = beyond;
 }
@@ -50,6 +53,16 @@ function takeEdit(turn: Turn, edit: Edit, berth: Berth): void {
   if (!berth.sector) watch.inSector = false;
   if (watch.fix && trespassOf(berth, watch.fix)?.kind === 'outside') takeSide(turn, true);
   turn.entries.push({ at: turn.now, kind: 'edited', edit, fenceM: fenceOf(berth).circles[0].radiusM });
+}
+
+function takeRelaunch({ watch, now }: Turn, clockWentBack: boolean): void {
+  watch.silentFrom = now;
+  // The no-GPS chime may have died with the app, so it is due again.
+  watch.gpsLost = false;
+  if (!clockWentBack) return;
+  // Nothing tells how long the app was dead, so no fix is fresh and no mute has time left.
+  watch.lastFixAt = null;
+  for (const alarm of Object.values(watch.alarms)) alarm.mutedUntil &&= now;
 }
 
 /** A new watch. It reads NO GPS until it is handed its first fix. */
@@ -89,7 +102,7 @@ export function step(watch: Watch, event: WatchEvent, now: number): Outcome {
   else if (event.type === 'mute') muteRinging(turn);
   else if (event.type === 'battery') takeBattery(turn, event.battery);
   else if (event.type === 'edit') takeEdit(turn, event.edit, event.berth);
-  else if (event.type === 'relaunch') turn.watch.silentFrom = now;
+  else if (event.type === 'relaunch') takeRelaunch(turn, now < watch.awakeAt);
 
   settleAlarms(turn);
   return turn;

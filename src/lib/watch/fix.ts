@@ -24,5 +24,6 @@ export function verdictOn(fence: Fence, fix: Fix): Verdict {
   const beyondM = -seaRoomM(fence, fix) - SLACK_M;
   if (beyondM > fix.accuracyM) return 'outside';
   if (isVague(fix)) return 'vague';
-  return beyondM > 0 ? 'doubtful' : 'inside';
+  // This way round, NaN is never inside.
+  return beyondM <= 0 ? 'inside' : 'doubtful';
 }

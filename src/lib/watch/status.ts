@@ -7,9 +7,9 @@ export type Status = (typeof STATUSES)[number];
 
 export type WatchState = 'disarmed' | 'armed' | 'warning' | 'alarm' | 'muted' | 'lost';
 
-/** Before the first fix, how long the watch has waited for it. */
+/** Before the first fix, how long the watch has waited for it. A clock set back makes no fix younger. */
 export function fixAgeMs(watch: Watch, now: number): number {
-  return now - (watch.lastFixAt ?? watch.armedAt);
+  return Math.max(now, watch.awakeAt) - (watch.lastFixAt ?? watch.armedAt);
 }
 
 export function ringingCauses(watch: Watch): Cause[] {

@@ -1,0 +1,43 @@
+import { dragging, watching } from '../../support/watching';
+
+test('a draining battery chimes at 20 %, and rings once at 10 % and once at 5 %', () => {
+  const night = watching();
+  for (let percent = 22; percent > 0; percent -= 1) {
+    night.battery(30 - percent, Math.fround(percent / 100)).mute(30 - percent);
+  }
+  expect(night.story()).toEqual([
+    '10 chime battery',
+    '20 siren battery',
+    '20 muted battery',
+    '25 siren battery',
+    '25 muted battery',
+  ]);
+  expect(night.fixes(30, 900).ringing()).toEqual([]);
+});
+
+test('it rings until Mute, and leaves the status word alone', () => {
+  const night = watching().battery(1, 0.08).fixes(5, 900);
+  expect([night.status(), night.ringing(), night.story()]).toEqual([
+    'SAFE',
+    ['battery'],
+    ['1 siren battery'],
+  ]);
+});
+
+test('a charging phone is never warned', () => {
+  expect(watching().battery(1, 0.02, true).story()).toEqual([]);
+});
+
+test('charging ends the cause, and a charger that falls out brings the warning back', () => {
+  const night = watching().battery(1, 0.1).battery(2, 0.1, true).mute(3).battery(4, 0.1);
+  expect(night.story()).toEqual([
+    '1 siren battery',
+    '2 passed battery',
+    '3 muted battery',
+    '4 siren battery',
+  ]);
+});
+
+test('a muted drag does not silence it', () => {
+  expect(dragging().mute(16).battery(17, 0.05).ringing()).toEqual(['battery']);
+});
