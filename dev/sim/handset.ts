@@ -110,6 +110,10 @@ export function createHandset(storage: KeyValueStore, startAt: number) {
       if (!locked) process?.timer.emit();
       deliverNotices();
     },
+    /** The pulse alone, as on a locked Android phone that lets the silent loop play. */
+    pulse() {
+      if (system.getState().pulsing) process?.pulse.emit();
+    },
     deliver(batch: RawFix[]) {
       const state = system.getState();
       if (!receivesFixes(state)) return;

@@ -1,16 +1,19 @@
 import type { Phone, Stop } from '../ports';
 import type { Heartbeat } from './heartbeat';
-import { attempt, type Outputs } from './outputs';
+import { attempt, RETRY_MS, type Outputs } from './outputs';
 import { createSignal, createSwitch } from './signal';
 
 export interface Alerts {
   /** Sound and vibration run until every holder has let go, so silencing a crew alert never mutes a drag. */
   holdSiren: () => Stop;
+  /** Tried once. */
   chime: () => void;
+  /** A chime that is tried until it plays. Stop it when its cause has passed, since a late one would mislead. */
+  warn: () => Stop;
 }
 
 export function createAlerts(
-  { sound, setVibrating }: Phone,
+  { clock, sound, setVibrating }: Phone,
   outputs: Outputs,
   heartbeat: Heartbeat,
   chimeVolume: () => number,
@@ -28,9 +31,24 @@ export function createAlerts(
     }),
   );
 
+  const play = () => attempt(() => sound.chime(chimeVolume()));
+
+  function warn(): Stop {
+    let triedAt = 0;
+    const stop = heartbeat((now) => {
+      if (Math.abs(now - triedAt) >= RETRY_MS) tryToPlay();
+    });
+    function tryToPlay() {
+      triedAt = clock.now();
+      play().then(stop, () => undefined);
+    }
+    tryToPlay();
+    return stop;
+  }
+
   return {
     holdSiren: () => holders.on(() => undefined),
-    // Never made again: a late chime would mislead, and its notice carries the sound too.
-    chime: () => void attempt(() => sound.chime(chimeVolume())).catch(() => undefined),
+    chime: () => void play().catch(() => undefined),
+    warn,
   };
 }

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Fix } from '../../lib/watch/fix';
+import type { Fix, RawFix } from '../../lib/watch/fix';
 import { isStale, validFix } from '../../lib/watch/intake';
 import type { LocationMode, Phone, Stop } from '../ports';
 import type { Outputs } from './outputs';
-import { createSignal } from './signal';
+import { createSignal, listening } from './signal';
 
 export interface Arrival {
   fix: Fix;
@@ -31,11 +31,9 @@ export function createGps({ clock, location }: Phone, outputs: Outputs): Gps {
   function setMode() {
     const isNeeded = (mode: LocationMode) => [...needs].some((need) => need.mode === mode);
     receiver.set((['background', 'foreground'] as const).find(isNeeded) ?? 'off');
-    if (needs.size === 0) previousAt = null;
   }
 
-  fixes.on((fix) => newest.setState({ fix, arrivedAt: clock.now() }, true));
-  location.onFixes((batch) => {
+  function takeBatch(batch: RawFix[]) {
     for (const raw of batch) {
       const fix = validFix(raw);
       if (!fix) continue;
@@ -43,13 +41,18 @@ export function createGps({ clock, location }: Phone, outputs: Outputs): Gps {
       previousAt = fix.at;
       if (!stale) fixes.emit(fix);
     }
-  });
+  }
+
+  fixes.on((fix) => newest.setState({ fix, arrivedAt: clock.now() }, true));
+  listening(() => location.onFixes(takeBatch));
 
   return {
     newest,
     onFix: fixes.on,
     need(mode) {
       const need = { mode };
+      // A receiver that has been off opens with a cached fix.
+      if (needs.size === 0) previousAt = null;
       needs.add(need);
       setMode();
       return () => {

@@ -1,6 +1,6 @@
 import type { Phone, Stop } from '../ports';
 import type { Outputs } from './outputs';
-import { createSignal, createSwitch } from './signal';
+import { createSignal, createSwitch, listening } from './signal';
 
 /** A pulse quiet for this long has been paused by the system, and cannot wake itself. */
 const DEAD_PULSE_MS = 3_000;
@@ -31,7 +31,11 @@ export function createHeartbeat({ clock, pulse, location }: Phone, outputs: Outp
     createSwitch(() => {
       pulsedAt = clock.now();
       pulsing.set(true);
-      const stops = [clock.everySecond(beat), pulse.onTick(onPulse), location.onFixes(beat)];
+      const stops = [
+        () => clock.everySecond(beat),
+        () => pulse.onTick(onPulse),
+        () => location.onFixes(beat),
+      ].map(listening);
       return () => {
         pulsing.set(false);
         stops.forEach((stop) => stop());

@@ -2,10 +2,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Clock } from '../ports';
-import { createSwitch } from './signal';
+import { createSwitch, listening } from './signal';
 
 /** A call that has not answered in this time has failed, and a failed one is made again this often. */
-const RETRY_MS = 5_000;
+export const RETRY_MS = 5_000;
 
 export type Fault = 'location' | 'sound' | 'notices' | 'storage' | 'pulse' | 'vibration' | 'screen';
 
@@ -39,7 +39,7 @@ export async function attempt<T>(call: () => Promise<T>): Promise<T> {
 export function createOutputs(clock: Clock): Outputs {
   const faults = createStore<Fault[]>(() => []);
   const unsettled = new Set<Call>();
-  const setTimer = createSwitch(() => clock.everySecond(retry));
+  const setTimer = createSwitch(() => listening(() => clock.everySecond(retry)));
 
   function review() {
     setTimer(unsettled.size > 0);
@@ -58,6 +58,7 @@ export function createOutputs(clock: Clock): Outputs {
 
   function open<T>(fault: Fault, apply: (value: T) => Promise<void>): Output<T> {
     let wanted: { value: T } | null = null;
+    let oldCallsEnded = 0;
     const call: Call = { fault, madeAt: 0, failed: false, make };
 
     function make() {
@@ -66,14 +67,19 @@ export function createOutputs(clock: Clock): Outputs {
       call.madeAt = clock.now();
       unsettled.add(call);
       setTimer(true);
+      const endedBefore = oldCallsEnded;
+      // An old call that ends after a newer one began may have undone it, say by starting a muted siren.
       const finish = (failed: boolean) => {
-        if (asked === wanted) {
-          call.failed = failed;
-          if (!failed) unsettled.delete(call);
-          review();
-        } else if (!unsettled.has(call)) {
-          // An old call that finishes last may have undone the newer one, say by starting a muted siren.
+        if (asked !== wanted) {
+          oldCallsEnded += 1;
+          if (!unsettled.has(call)) make();
+        } else if (!failed && oldCallsEnded > endedBefore) {
           make();
+        } else {
+          call.failed = failed;
+          if (failed) unsettled.add(call);
+          else unsettled.delete(call);
+          review();
         }
       };
       attempt(() => apply(asked.value)).then(

@@ -4,8 +4,10 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { failedChecks, findingsOn, type Check, type PhoneFacts } from '../../lib/watch/readiness';
 import type { Battery } from '../../lib/watch/watch';
 import type { Phone, PhoneSettings } from '../ports';
+import { answerTo } from './answerTo';
 import type { Gps } from './gps';
 import { attempt } from './outputs';
+import { listening } from './signal';
 
 export interface PhoneCondition {
   /** Null until the phone has answered. */
@@ -24,7 +26,7 @@ export function failingIn({ facts, battery }: PhoneCondition): Check[] {
   return facts ? failedChecks(findingsOn(facts, battery)) : [];
 }
 
-export function createReadiness({ settings, readBattery }: Phone, gps: Gps): Readiness {
+export function createReadiness({ clock, settings, readBattery }: Phone, gps: Gps): Readiness {
   const condition = createStore<PhoneCondition>(() => ({ facts: null, battery: null }));
 
   async function update<Key extends keyof PhoneCondition>(
@@ -32,7 +34,7 @@ export function createReadiness({ settings, readBattery }: Phone, gps: Gps): Rea
     read: () => Promise<PhoneCondition[Key]>,
   ) {
     // A phone that will not say is unknown, which no screen shows as ready.
-    const value = await attempt(read).catch(() => null);
+    const value = await answerTo(clock, read).catch(() => null);
     if (!shallow(value, condition.getState()[key])) condition.setState({ [key]: value });
   }
 
@@ -43,9 +45,9 @@ export function createReadiness({ settings, readBattery }: Phone, gps: Gps): Rea
 
   const access = ({ facts }: PhoneCondition) => [facts?.location, facts?.locationOn, facts?.alwaysOn];
   condition.subscribe((now, before) => {
-    if (before.facts && !shallow(access(now), access(before))) gps.restart();
+    if (before.facts && now.facts && !shallow(access(now), access(before))) gps.restart();
   });
-  settings.onReturn(() => void refresh());
+  listening(() => settings.onReturn(() => void refresh()));
   void refresh();
 
   return {

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Phone } from '../ports';
-import { attempt, type Output, type Outputs } from './outputs';
+import { answerTo } from './answerTo';
+import type { Output, Outputs } from './outputs';
 
 /** A kind of stored record. A change that older records would not pass needs a new version and a migration. */
 export interface RecordKind<T> {
@@ -40,6 +41,8 @@ export function createRecords(
   const unreadable = createStore<Unreadable[]>(() => []);
   const writers = new Map<string, Output<string | null>>();
   const unkept = new Set<string>();
+  const garbled = new Set<string>();
+  const textAt = (key: string) => answerTo(clock, () => storage.getItem(key));
 
   function report(key: string, name: string) {
     unkept.add(key);
@@ -47,11 +50,13 @@ export function createRecords(
   }
 
   async function read<T>({ name, version, schema }: RecordKind<T>, key: string): Promise<T | null> {
+    let text: string | null = null;
     try {
-      const text = await storage.getItem(key);
+      text = await textAt(key);
       if (text === null) return null;
       return schema.parse(z.looseObject({ v: z.literal(version) }).parse(JSON.parse(text)).data);
     } catch {
+      if (text !== null) garbled.add(key);
       report(key, name);
       return null;
     }
@@ -59,7 +64,7 @@ export function createRecords(
 
   async function store(key: string, text: string | null) {
     if (unkept.has(key)) {
-      const damaged = await attempt(() => storage.getItem(key)).catch(() => null);
+      const damaged = await textAt(key).catch(() => null);
       if (damaged !== null) await storage.setItem(`kept/${clock.now()}/${key}`, damaged);
       unkept.delete(key);
     }
@@ -77,7 +82,7 @@ export function createRecords(
     load: (kind) => read(kind, keyOf(kind)),
     async loadAll(kind) {
       const prefix = keyOf(kind, '');
-      const keys = await attempt(() => storage.getAllKeys()).catch(() => {
+      const keys = await answerTo(clock, () => storage.getAllKeys()).catch(() => {
         report(prefix, kind.name);
         return [];
       });
@@ -89,8 +94,8 @@ export function createRecords(
     save: (kind, data, id) => write(keyOf(kind, id), JSON.stringify({ v: kind.version, data })),
     remove: (kind, id) => write(keyOf(kind, id), null),
     setAside() {
-      // A key that has been written since holds a good record now.
-      for (const { key } of unreadable.getState()) if (!writers.has(key)) write(key, null);
+      // A key written since holds a good record now, and one that the store would not give up may do.
+      for (const key of garbled) if (!writers.has(key)) write(key, null);
       unreadable.setState([], true);
     },
   };

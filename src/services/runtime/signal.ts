@@ -5,6 +5,22 @@ export interface Signal<T> {
   emit: (value: T) => void;
 }
 
+/** Runs one piece of work so that its failure stops no other. */
+export function isolated<T>(work: () => T): T | undefined {
+  try {
+    return work();
+  } catch (error) {
+    console.error(error);
+    return undefined;
+  }
+}
+
+/** Subscribes to something on the phone, which may throw at either end. */
+export function listening(subscribe: () => Stop): Stop {
+  const stop = isolated(subscribe);
+  return () => isolated(() => stop?.());
+}
+
 /** Calls back when it gains its first listener and loses its last. One that throws does not stop the others. */
 export function createSignal<T = void>(onDemand?: (wanted: boolean) => void): Signal<T> {
   const listeners = new Set<(value: T) => void>();
@@ -17,13 +33,7 @@ export function createSignal<T = void>(onDemand?: (wanted: boolean) => void): Si
       };
     },
     emit(value) {
-      for (const listener of listeners) {
-        try {
-          listener(value);
-        } catch (error) {
-          console.error(error);
-        }
-      }
+      for (const listener of listeners) isolated(() => listener(value));
     },
   };
 }

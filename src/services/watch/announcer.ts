@@ -3,6 +3,7 @@ import { describeCause } from '../../i18n/describeCause';
 import type { LogEntry } from '../../lib/watch/log';
 import { ringingCauses } from '../../lib/watch/status';
 import type { Cause, Watch } from '../../lib/watch/watch';
+import type { Stop } from '../ports';
 import type { Runtime } from '../runtime';
 import { createSwitch } from '../runtime/signal';
 
@@ -20,6 +21,7 @@ export function createAnnouncer({ alerts, noticeSlot, preferences }: Runtime) {
   const setSiren = createSwitch(alerts.holdSiren);
   const sirenNotice = noticeSlot(SIREN_NOTICE);
   const chimeNotice = noticeSlot('watch.chime');
+  const chimes = new Map<Cause, Stop>();
   let chimedFor: Cause | null = null;
 
   function content(tone: 'chime' | 'siren', cause: Cause, watch: Watch) {
@@ -38,9 +40,11 @@ export function createAnnouncer({ alerts, noticeSlot, preferences }: Runtime) {
     for (const entry of entries) {
       if (!watch || entry.kind !== 'chime') continue;
       chimedFor = entry.cause;
-      alerts.chime();
+      chimes.get(entry.cause)?.();
+      chimes.set(entry.cause, alerts.warn());
       chimeNotice(`${entry.cause} ${entry.at}`, () => content('chime', entry.cause, watch));
     }
+    for (const [cause, stop] of chimes) if (!watch || !stillWarns(watch, cause)) stop();
     if (!watch || !chimedFor || !stillWarns(watch, chimedFor)) chimeNotice(null);
   };
 }

@@ -18,9 +18,10 @@ const DISARMED = { name: 'disarmed', version: 1, schema: z.object({ berth: berth
 const PIECE = { name: 'track', version: 1, schema: pieceSchema };
 const LOG = { name: 'log', version: 1, schema: z.array(logEntrySchema) };
 
-/** What a relaunch must not get wrong, beyond what the log records. */
+/** What a relaunch must not get wrong, beyond what the log records. `armedAt` moves when the clock is set back. */
 function hasTurned(saved: Watch, watch: Watch): boolean {
   return (
+    saved.armedAt !== watch.armedAt ||
     saved.beyond !== watch.beyond ||
     saved.inSector !== watch.inSector ||
     (saved.fix === null) !== (watch.fix === null) ||

@@ -22,15 +22,19 @@ export function createPhoneCare(runtime: Runtime, onBattery: (battery: Battery) 
   return () => {
     let checkedAt = phone.clock.now();
     let announced: Check | null = null;
+    let known = readiness.condition.getState();
     const stops = [
       outputs.faults.subscribe(holdScreen),
       readiness.condition.subscribe((condition, before) => {
         holdScreen();
         if (condition.battery && condition.battery !== before.battery) onBattery(condition.battery);
-        if (!before.facts) return;
+        // A setting that changes while the phone will not answer is still news once it does.
+        if (!condition.facts) return;
+        const failedBefore = failingIn(known.facts ? known : condition);
+        known = condition;
         // The battery has warnings of its own.
         const failing = failingIn(condition).filter((check) => check !== 'charge');
-        const fresh = failing.find((check) => !failingIn(before).includes(check));
+        const fresh = failing.find((check) => !failedBefore.includes(check));
         announced = fresh ?? failing.find((check) => check === announced) ?? null;
         unready(announced, (check) => ({
           title: t('alarm.unready'),

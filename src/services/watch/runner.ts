@@ -1,9 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { t } from '../../i18n';
 import type { Berth } from '../../lib/fence/berth';
 import { withRecent } from '../../lib/track/drift';
-import { extended, NO_TRACK, type Track } from '../../lib/track/track';
+import { extended, NO_TRACK, rejoined, type Track } from '../../lib/track/track';
 import { arm, step, type Outcome, type WatchEvent } from '../../lib/watch/engine';
 import type { Fix } from '../../lib/watch/fix';
 import { isDue, markingFitness } from '../../lib/watch/intake';
@@ -12,10 +11,11 @@ import { logged, type Edit, type LogEntry } from '../../lib/watch/log';
 import { fixAgeMs } from '../../lib/watch/status';
 import type { Watch } from '../../lib/watch/watch';
 import type { Runtime } from '../runtime';
-import { createSwitch } from '../runtime/signal';
+import { createSwitch, isolated, listening } from '../runtime/signal';
 import { createAnnouncer, SIREN_NOTICE } from './announcer';
-import { ARMED, createArchive } from './archive';
+import { createArchive } from './archive';
 import { createHeldNotices } from './heldNotices';
+import { createLostWatch } from './lostWatch';
 import { createPhoneCare } from './phoneCare';
 
 export interface WatchView {
@@ -57,11 +57,12 @@ export function createWatchRunner(runtime: Runtime): WatchRunner {
   const announce = createAnnouncer(runtime);
   const holdNotices = createHeldNotices(runtime);
   const careForPhone = createPhoneCare(runtime, (battery) => send({ type: 'battery', battery }));
-  const lostNotice = runtime.noticeSlot('watch.lost');
+  const lostWatch = createLostWatch(runtime);
   const take = (fix: Fix) => send({ type: 'fix', fix });
   let takenAt: number | null = null;
   let silentMinutes = 0;
   let historyIsBack = false;
+  let armedSinceLaunch = false;
 
   const setWatching = createSwitch(() => {
     takenAt = null;
@@ -85,8 +86,8 @@ export function createWatchRunner(runtime: Runtime): WatchRunner {
   }
 
   function carryOut(watch: Watch | null, entries: LogEntry[], changes: Partial<WatchView>) {
-    announce(watch, entries);
-    holdNotices(watch);
+    isolated(() => announce(watch, entries));
+    isolated(() => holdNotices(watch));
     setWatching(watch !== null);
 
     const before = view.getState();
@@ -96,7 +97,7 @@ export function createWatchRunner(runtime: Runtime): WatchRunner {
     if (watch) archive.keepArmed(watch, after.track.open, entries.length > 0);
     else if (after.berth) archive.keepDisarmed(after.berth, after.track.open);
     if (entries.length > 0 && historyIsBack) archive.keepLog(log);
-    view.setState(after, true);
+    isolated(() => view.setState(after, true));
   }
 
   function send(event: WatchEvent) {
@@ -112,7 +113,7 @@ export function createWatchRunner(runtime: Runtime): WatchRunner {
   }
 
   function begin({ watch, entries }: Outcome, track: Track) {
-    lostNotice(null);
+    lostWatch.announce(false);
     carryOut(watch, entries, { track, recent: [] });
     const { battery } = readiness.condition.getState();
     if (battery) send({ type: 'battery', battery });
@@ -124,46 +125,47 @@ export function createWatchRunner(runtime: Runtime): WatchRunner {
     // iOS may refuse a first sound from the background, and the skipper hears how loud the phone is.
     runtime.alerts.chime();
     takenAt = null;
-    begin(arm(phone.newId(), berth, phone.clock.now()), track);
+    armedSinceLaunch = true;
+    const now = phone.clock.now();
+    begin(arm(isolated(phone.newId) ?? String(now), berth, now), track);
   }
 
-  async function restore() {
+  async function restoreWatch() {
     const armed = await archive.loadArmed();
+    // The skipper has been quicker than the store, and the newer watch stands.
+    if (armedSinceLaunch) return;
     if (armed) {
-      begin(step(armed.watch, { type: 'relaunch' }, phone.clock.now()), {
-        closed: [],
-        open: armed.openPiece,
-      });
-    } else if (records.unreadable.getState().some(({ name }) => name === ARMED.name)) {
-      const words = { title: t('alarm.lost.title'), body: t('alarm.lost.body') };
-      lostNotice('lost', () => ({ ...words, tone: 'siren', at: null, mutable: false }));
-      runtime.alerts.chime();
-    } else {
-      announce(null, []);
-      holdNotices(null);
+      const track = { closed: [], open: armed.openPiece };
+      begin(step(armed.watch, { type: 'relaunch' }, phone.clock.now()), track);
+      return;
     }
+    // Held notices are left to fall due: they are all that remains of a watch that the store never took.
+    lostWatch.announce(lostWatch.isLost());
+    gps.restart();
+  }
 
+  async function restoreHistory() {
     const { disarmed, closed, log } = await archive.loadHistory();
     const { berth, track, log: sinceLaunch } = view.getState();
-    view.setState({
-      berth: berth ?? disarmed?.berth ?? null,
-      track: {
-        closed: [...closed, ...track.closed],
-        open: armed ? track.open : (disarmed?.openPiece ?? null),
-      },
-      log: logged(log, sinceLaunch),
-    });
+    const whole = armedSinceLaunch
+      ? track
+      : rejoined(closed, berth ? track : { closed: [], open: disarmed?.openPiece ?? null });
+    archive.keepPieces(whole.closed, [...closed, ...track.closed]);
+    const history = { berth: berth ?? disarmed?.berth ?? null, track: whole, log: logged(log, sinceLaunch) };
     historyIsBack = true;
-    if (sinceLaunch.length > 0) archive.keepLog(view.getState().log);
+    if (sinceLaunch.length > 0) archive.keepLog(history.log);
+    isolated(() => view.setState(history));
   }
 
-  phone.notices.onMute((id) => {
-    if (id === SIREN_NOTICE) send({ type: 'mute' });
-  });
+  listening(() =>
+    phone.notices.onMute((id) => {
+      if (id === SIREN_NOTICE) send({ type: 'mute' });
+    }),
+  );
 
   return {
     view,
-    ready: restore(),
+    ready: restoreWatch().then(restoreHistory),
     take,
     arm: (berth) => armAt(berth, NO_TRACK),
     rearm() {

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { t } from '../../i18n';
 import type { Runtime } from '../runtime';
-import { createSwitch } from '../runtime/signal';
+import { createSwitch, listening } from '../runtime/signal';
 
 const TEST_NOTICE = 'watch.test';
 const TEST_MS = 8_000;
@@ -30,8 +30,10 @@ export function createSoundTest({ phone, alerts, heartbeat, noticeSlot }: Runtim
       };
     }),
   );
-  phone.notices.onMute((id) => {
-    if (id === TEST_NOTICE) set(false);
-  });
+  listening(() =>
+    phone.notices.onMute((id) => {
+      if (id === TEST_NOTICE) set(false);
+    }),
+  );
   return { ringing, set };
 }

@@ -1,0 +1,24 @@
+import { t } from '../../i18n';
+import type { Runtime } from '../runtime';
+import { createSwitch } from '../runtime/signal';
+import { ARMED } from './archive';
+
+/** Tells the skipper of an armed watch that could not be read, until it is set aside or another is armed. */
+export function createLostWatch({ alerts, noticeSlot, records }: Runtime) {
+  const notice = noticeSlot('watch.lost');
+  const setChiming = createSwitch(alerts.warn);
+  const isLost = () => records.unreadable.getState().some(({ name }) => name === ARMED.name);
+
+  function announce(on: boolean) {
+    setChiming(on);
+    notice(on ? 'lost' : null, () => {
+      const words = { title: t('alarm.lost.title'), body: t('alarm.lost.body') };
+      return { ...words, tone: 'siren', at: null, mutable: false };
+    });
+  }
+
+  records.unreadable.subscribe(() => {
+    if (!isLost()) announce(false);
+  });
+  return { isLost, announce };
+}

@@ -1,0 +1,61 @@
+import { atAnchor, rejects } from '../support/aboard';
+import { atS } from '../support/anchorage';
+
+const STOPPED = 'Anchor watch has stopped';
+
+/** The seconds from now at which the system delivers notices of this title, over ten minutes. */
+async function deliveries(app, title) {
+  const from = app.handset.now();
+  await app.pass(600);
+  const delivered = app.system().tray.filter((notice) => notice.title === title);
+  return delivered.map(({ deliveredAt }) => (deliveredAt - from) / 1000).reverse();
+}
+
+test('a living watch lets no held notice fall due', async () => {
+  const app = await atAnchor();
+  await app.pass(900, 30);
+  expect(app.system().tray).toEqual([]);
+});
+
+test.each([
+  [30, 90],
+  [59, 61],
+])('killed at %d s, the app is said to have stopped %d s later, six times over', async (killedS, firstS) => {
+  const app = await atAnchor();
+  await app.pass(killedS - 10, 30);
+  app.handset.kill();
+  expect(await deliveries(app, STOPPED)).toEqual([0, 30, 60, 90, 120, 150].map((s) => firstS + s));
+  expect(app.showing().find(({ title }) => title === STOPPED).tone).toBe('siren');
+});
+
+test('a clock set back does not put the stopped notice off', async () => {
+  const app = await atAnchor();
+  app.handset.setNow(atS(-3600));
+  await app.pass(1, 30);
+  app.handset.kill();
+  expect((await deliveries(app, STOPPED))[0]).toBeLessThanOrEqual(90);
+});
+
+test.each([
+  ['NO GPS', 85],
+  ['NO GPS for 5 minutes', 325],
+])('a frozen app with no fixes still says %s', async (title, afterS) => {
+  const app = await atAnchor();
+  app.handset.system.setState({ locked: true });
+  expect(await deliveries(app, title)).toEqual([afterS]);
+});
+
+test('the end of a mute outlives the app', async () => {
+  const app = await atAnchor();
+  await app.pass(15, 70);
+  app.runner.mute();
+  app.handset.kill();
+  expect(await deliveries(app, 'Mute is over')).toEqual([305]);
+});
+
+test('a relaunch that finds no watch, because the store never took it, lets the stopped notice come', async () => {
+  const app = await atAnchor({}, { broken: { 'storage.setItem': rejects } });
+  await app.launch();
+  expect(app.view().watch).toBeNull();
+  expect((await deliveries(app, STOPPED))[0]).toBe(80);
+});
