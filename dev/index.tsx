@@ -2,9 +2,10 @@ import { registerRootComponent } from 'expo';
 import { useEffect, useState } from 'react';
 
 import { TrialRoot } from './panel/TrialRoot';
+import { standIns } from './standIns';
 import { createTrial, type Trial } from './trial/trial';
 
-const starting = createTrial((phone) => ({ phone }));
+const starting = createTrial(standIns);
 
 // For the browser's console, the browser tests and the benchmarks.
 void starting.then((trial) => Object.assign(globalThis, { trial }));

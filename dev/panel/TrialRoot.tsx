@@ -13,8 +13,10 @@ import { Fill } from '../../src/ui/Row';
 import { Text } from '../../src/ui/Text';
 import { Touchable } from '../../src/ui/Touchable';
 import type { Trial } from '../trial/trial';
+import { CrewCard } from './CrewCard';
 import { PhoneCards } from './PhoneCards';
 import { PhoneScreen } from './PhoneScreen';
+import { PlanningCard } from './PlanningCard';
 import { SeaCards } from './SeaCards';
 import { Tray } from './Tray';
 
@@ -69,6 +71,8 @@ export function TrialRoot({ trial }: { trial: Trial }) {
               <PageBody>
                 <SeaCards trial={trial} />
                 <Tray handset={trial.handset} />
+                <CrewCard trial={trial} />
+                <PlanningCard trial={trial} />
                 <PhoneCards trial={trial} />
               </PageBody>
             </View>

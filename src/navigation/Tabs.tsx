@@ -1,15 +1,43 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { enableScreens } from 'react-native-screens';
 
+import { useApp } from '../hooks/useApp';
+import { CrewScreen } from '../screens/CrewScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { WatchScreen } from '../screens/WatchScreen';
+import type { App } from '../store/app';
+import { BoatsStack } from './BoatsStack';
+import { InviteLinks } from './InviteLinks';
+import { PlanStack } from './PlanStack';
 import type { TabRoutes } from './routes/tabs';
 import { TabBar } from './TabBar';
 
+// Phones do this by default. Without it a browser keeps drawing the tabs that are out of sight.
+enableScreens();
+
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+function firstTab({ watch, crew }: App): keyof TabRoutes {
+  if (watch.view.getState().watch) return 'Watch';
+  return crew.isFollowing() ? 'Crew' : 'Boats';
+}
 
 export function Tabs() {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Watch" component={WatchScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        initialRouteName={firstTab(useApp())}
+        backBehavior="history"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tab.Screen name="Boats" component={BoatsStack} />
+        <Tab.Screen name="Plan" component={PlanStack} />
+        <Tab.Screen name="Watch" component={WatchScreen} />
+        <Tab.Screen name="Crew" component={CrewScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Navigator>
+      <InviteLinks />
+    </>
   );
 }

@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrewBar } from '../features/crew/CrewBar';
 import { useStatus } from '../features/watch/useStatus';
 import { AppContext } from '../hooks/useApp';
 import { t } from '../i18n';
@@ -27,6 +28,7 @@ function Opened() {
     <Themed>
       <Frame>
         <MuteBar />
+        <CrewBar />
         <Troubles />
         <ErrorBoundary>
           <SheetHost>

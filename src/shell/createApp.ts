@@ -1,10 +1,12 @@
 import { getLocales } from 'expo-localization';
 
 import type { Services } from '../services';
+import { createCrew } from '../services/crew';
 import { createRuntime } from '../services/runtime';
 import { createWatchRunner } from '../services/watch/runner';
 import { createSoundTest } from '../services/watch/soundTest';
 import type { App } from '../store/app';
+import { createFleet } from '../store/fleet';
 import { createOverlays } from '../store/overlays';
 import { createSettings } from '../store/settings';
 import { createSetup } from '../store/setup';
@@ -18,15 +20,21 @@ export function createApp(services: Services): App {
   const settings = createSettings(runtime.records, usesFeet ? 'ft' : 'm');
   const watch = createWatchRunner(runtime);
   const setup = createSetup(runtime, watch);
+  const fleet = createFleet(runtime, watch);
+  const crew = createCrew(runtime, watch, services.crew);
 
   // With no watch to bring back, this ends any location session that an earlier run left with the system.
-  const ready = Promise.all([settings.ready, watch.ready, setup.ready]).then(runtime.gps.restart);
+  const ready = Promise.all([settings.ready, watch.ready, setup.ready, fleet.ready, crew.ready]).then(
+    runtime.gps.restart,
+  );
   return {
     services,
     runtime,
     watch,
     settings,
     setup,
+    fleet,
+    crew,
     ready,
     soundTest: createSoundTest(runtime),
     overlays: createOverlays(),

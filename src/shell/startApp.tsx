@@ -8,5 +8,6 @@ import { createApp } from './createApp';
 /** What an entry calls. The watch starts at once, whether or not the root is ever drawn. */
 export function startApp(services: Services): { app: App; Root: ComponentType } {
   const app = createApp(services);
-  return { app, Root: () => <AppRoot app={app} /> };
+  const root = <AppRoot app={app} />;
+  return { app, Root: () => root };
 }

@@ -69,7 +69,7 @@ export function Input({ label, suffix, hint, error, inRow, style, onFocus, onBlu
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
-  inRow: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  inRow: { flexGrow: 1, flexShrink: 1, flexBasis: 142 },
   box: { gap: 0, borderWidth: 1, borderRadius: radius.sm },
   focus: { outlineWidth: 1, outlineStyle: 'solid' },
   input: {

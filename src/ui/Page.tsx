@@ -77,7 +77,7 @@ export function PageFoot({ children }: { children: ReactNode }) {
 export const pageStyles = StyleSheet.create({
   column: { width: '100%', maxWidth: READABLE, alignSelf: 'center', paddingHorizontal: space.md },
   head: { minHeight: 72, paddingVertical: space.md },
-  shortHead: { minHeight: 56, paddingVertical: space.xs },
+  shortHead: { minHeight: 56, paddingVertical: space.sm },
   indent: { paddingLeft: space.xs },
   body: { gap: space.sm, paddingBottom: space.md },
   foot: { gap: space.sm, paddingVertical: space.sm },

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n';
 import { usePalette } from '../theme/context';
-import { radius, READABLE } from '../theme/tokens';
+import { radius, READABLE, WIDE } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { PageBody, PageFoot, PageHead } from './Page';
 
@@ -14,11 +14,13 @@ interface Props {
   title: string;
   subtitle?: string;
   footer?: ReactNode;
+  /** Takes more than a readable width, to hold two columns. */
+  broad?: boolean;
   children: ReactNode;
 }
 
 /** The frame of a bottom sheet. Open one with `useOpenSheet`. */
-export function Sheet({ title, subtitle, footer, children }: Props) {
+export function Sheet({ title, subtitle, footer, broad, children }: Props) {
   const { page, border } = usePalette();
   const paddingBottom = useSafeAreaInsets().bottom;
   const close = <IconButton icon="close" label={t('common.close')} onPress={use(CloseSheetContext)} />;
@@ -26,7 +28,11 @@ export function Sheet({ title, subtitle, footer, children }: Props) {
     <View
       role="dialog"
       aria-label={title}
-      style={[styles.sheet, { backgroundColor: page, borderColor: border, paddingBottom }]}
+      style={[
+        styles.sheet,
+        broad && { maxWidth: WIDE },
+        { backgroundColor: page, borderColor: border, paddingBottom },
+      ]}
     >
       <PageHead title={title} subtitle={subtitle} end={close} />
       <PageBody>{children}</PageBody>

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { useFrame } from '../../hooks/useFrame';
 import type { Berth, Mark, Sector } from '../../lib/fence/berth';
 import { fenceOf } from '../../lib/fence/fence';
 import type { Track } from '../../lib/track/track';
@@ -15,5 +16,6 @@ interface Props {
 /** A fence that is not guarding the boat yet, so it is never drawn in SAFE's green. */
 export function BerthPreview({ berth, ...scene }: Props) {
   const fence = useMemo(() => fenceOf(berth), [berth]);
-  return <Plot fence={fence} loaM={berth.loaM} colour="accent" style={{ minHeight: 260 }} {...scene} />;
+  const minHeight = useFrame().short ? 190 : 260;
+  return <Plot fence={fence} loaM={berth.loaM} colour="accent" style={{ minHeight }} {...scene} />;
 }

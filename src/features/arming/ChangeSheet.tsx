@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useUnit, useWatch } from '../../hooks/useApp';
+import { useFrame } from '../../hooks/useFrame';
 import { usePosition } from '../../hooks/usePosition';
 import { t } from '../../i18n';
 import type { Berth, Sector } from '../../lib/fence/berth';
 import { refusalOf, trespassOf } from '../../lib/fence/objections';
+import { space } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Note } from '../../ui/Note';
@@ -31,6 +34,7 @@ interface Props {
 /** Draws a change as it is made, says what is wrong with it, and changes nothing until it is confirmed. */
 export function ChangeSheet({ next, onConfirm, onSector, children, ...words }: Props) {
   const unit = useUnit();
+  const { wide } = useFrame();
   const newest = usePosition();
   const { judged, track } = useWatch((view) => ({
     judged: view.watch?.fix,
@@ -52,12 +56,15 @@ export function ChangeSheet({ next, onConfirm, onSector, children, ...words }: P
       />
     </>
   );
+  const half = wide && { flex: 1 };
   return (
-    <Sheet {...words} footer={footer}>
-      {children}
-      <Card flush>
-        <BerthPreview berth={next} boat={boat} track={track} onSector={onSector} />
-      </Card>
+    <Sheet {...words} broad={wide} footer={footer}>
+      <View style={{ flexDirection: wide ? 'row-reverse' : 'column', gap: space.sm }}>
+        <View style={half}>{children}</View>
+        <Card flush style={half}>
+          <BerthPreview berth={next} boat={boat} track={track} onSector={onSector} />
+        </Card>
+      </View>
     </Sheet>
   );
 }

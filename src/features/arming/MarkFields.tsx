@@ -5,7 +5,7 @@ import { BERTH_RANGES } from '../../lib/fence/berth';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { QuantityInput } from '../../ui/QuantityInput';
-import { Row } from '../../ui/Row';
+import { Fill, Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { METHODS, type Marking } from './useMarking';
 
@@ -15,7 +15,7 @@ export function MarkFields({ marking }: { marking: Marking }) {
   const unit = useUnit();
   const { type, method, boat, enter, insists } = marking;
   const gps = boat ? t('arming.gps', { accuracy: formatDistance(boat.accuracyM, unit) }) : t('arming.noGps');
-  if (type === 'ring') return <Text colour="muted">{`${t('arming.ringHint')} ${gps}`}</Text>;
+  if (type === 'ring') return <Text colour="muted">{`${t('arming.ringHint')}\n${gps}`}</Text>;
 
   const thing = type === 'ball' ? 'ball' : 'anchor';
   const hint = method === 'away' && !marking.hasCompass ? 'noCompass' : (`${method}Hint` as const);
@@ -28,33 +28,35 @@ export function MarkFields({ marking }: { marking: Marking }) {
         onChange={(chosen) => enter({ method: chosen })}
         nameOf={(option) => t(`arming.${thing}.${option}`)}
       />
-      <Text colour="muted">{`${t(`arming.${thing}.${hint}`)} ${gps}`}</Text>
+      <Text colour="muted">{`${t(`arming.${thing}.${hint}`)}\n${gps}`}</Text>
       {method === 'away' && (
-        <Row wrap gap="md" align="flex-start">
-          <QuantityInput
-            inRow
-            selectTextOnFocus
-            label={t('arming.bearing')}
-            unit="deg"
-            mostDecimals={0}
-            range={BERTH_RANGES.bearingDeg}
-            value={marking.bearingDeg}
-            insists={insists}
-            // The compass must not rewrite the field under the skipper's fingers.
-            onFocus={() => enter({ bearingDeg: marking.bearingDeg })}
-            onChange={(bearingDeg) => enter({ bearingDeg })}
-          />
-          <QuantityInput
-            inRow
-            selectTextOnFocus
-            label={t('arming.distance')}
-            unit={unit}
-            mostDecimals={0}
-            range={DISTANCE_M}
-            value={marking.distanceM}
-            insists={insists}
-            onChange={(distanceM) => enter({ distanceM })}
-          />
+        <Row gap="md" align="flex-start">
+          <Fill>
+            <QuantityInput
+              selectTextOnFocus
+              label={t('arming.bearing')}
+              unit="deg"
+              mostDecimals={0}
+              range={BERTH_RANGES.bearingDeg}
+              value={marking.bearingDeg}
+              insists={insists}
+              // The compass must not rewrite the field under the skipper's fingers.
+              onFocus={() => enter({ bearingDeg: marking.bearingDeg })}
+              onChange={(bearingDeg) => enter({ bearingDeg })}
+            />
+          </Fill>
+          <Fill>
+            <QuantityInput
+              selectTextOnFocus
+              label={t('arming.distance')}
+              unit={unit}
+              mostDecimals={0}
+              range={DISTANCE_M}
+              value={marking.distanceM}
+              insists={insists}
+              onChange={(distanceM) => enter({ distanceM })}
+            />
+          </Fill>
         </Row>
       )}
       {method === 'away' && marking.hasCompass && !marking.followsCompass && (

@@ -8,7 +8,7 @@ import { useCompass } from '../../hooks/useCompass';
 import { t } from '../../i18n';
 import { formatBearing, formatDistance } from '../../i18n/format';
 import type { Mark, Sector } from '../../lib/fence/berth';
-import type { Fence } from '../../lib/fence/fence';
+import { seaRoomM, type Fence } from '../../lib/fence/fence';
 import { directionDeg, toPlane, type Point } from '../../lib/geo/plane';
 import { cameraOn, projector, ZOOM, type Size } from '../../lib/plot/camera';
 import type { Track } from '../../lib/track/track';
@@ -23,6 +23,8 @@ import { TrackLayer } from './TrackLayer';
 import { usePlotGestures } from './usePlotGestures';
 import { useShape } from './useShape';
 
+const CLEAR = { top: 20, right: 20, bottom: 28, left: 20 };
+
 interface Scene {
   fence: Fence;
   loaM: number;
@@ -32,6 +34,7 @@ interface Scene {
   colour: Colour;
   /** Adds the orientation, zoom and night buttons. Without them it is always north-up. */
   buttons?: boolean;
+  extraButton?: ReactNode;
   /** Lets a finger drag the sector. */
   onSector?: (sector: Sector) => void;
 }
@@ -50,6 +53,7 @@ function Chart({
   track,
   colour,
   buttons = false,
+  extraButton,
   onSector,
 }: Scene & { size: Size }) {
   const unit = useUnit();
@@ -62,7 +66,10 @@ function Chart({
   const at = boat && toPlane(origin, boat);
   const bowDeg = at && fence.type !== 'ring' ? bowDegAt(at, shape.marks) : 0;
   const upDeg = headsUp ? (compassDeg ?? bowDeg) : 0;
-  const camera = cameraOn(size, [...shape.edge, ...shape.marks], at, upDeg, zoom);
+  // The buttons sit in the corner that a tall plot's circle leaves free, unless the boat may be there.
+  const cornerIsFree = size.height > size.width && !(boat && seaRoomM(fence, boat) < 0);
+  const clear = buttons ? { ...CLEAR, top: 50, right: cornerIsFree ? CLEAR.right : 72 } : CLEAR;
+  const camera = cameraOn({ ...size, clear }, [...shape.edge, ...shape.marks], at, upDeg, zoom);
   const project = projector(camera);
   const onPinch = (factor: number) => setZoom((last) => clamp(last * factor, ZOOM));
   const gesture = usePlotGestures({ camera, sector: fence.sector, onSector, onPinch });
@@ -95,7 +102,7 @@ function Chart({
           <PlotLabels fence={fence} shape={shape} camera={camera} colour={colour} />
         </View>
       </GestureDetector>
-      {buttons && <PlotButtons upDeg={upDeg} zoom={zoom} onZoom={setZoom} />}
+      {buttons && <PlotButtons upDeg={upDeg} zoom={zoom} onZoom={setZoom} extra={extraButton} />}
     </>
   );
 }
@@ -127,4 +134,4 @@ export function Plot({ style, children, ...scene }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ plot: { flexGrow: 1, minHeight: 190, overflow: 'hidden' } });
+const styles = StyleSheet.create({ plot: { flexGrow: 1, minHeight: 220, overflow: 'hidden' } });

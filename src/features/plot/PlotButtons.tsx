@@ -1,32 +1,40 @@
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { useApp, useSettings } from '../../hooks/useApp';
 import { t } from '../../i18n';
+import { usePalette } from '../../theme/context';
 import { space } from '../../theme/tokens';
-import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
-import { Text } from '../../ui/Text';
 
 /** For one hand, which cannot pinch. */
 const CLOSE_ZOOM = 3;
+const NORTH = 'M-4 10V-1L4 10V-1M-2.4 -7L0 -11L2.4 -7Z';
 
 interface Props {
   upDeg: number;
   zoom: number;
   onZoom: (zoom: number) => void;
+  extra: ReactNode;
 }
 
-export function PlotButtons({ upDeg, zoom, onZoom }: Props) {
+export const PlotButtons = memo(function PlotButtons({ upDeg, zoom, onZoom, extra }: Props) {
   const { settings } = useApp();
   const { headsUp, night } = useSettings((all) => ({ headsUp: all.headsUp, night: all.night }));
-  const ink = headsUp ? 'onFill' : 'text';
+  const ink = usePalette()[headsUp ? 'onFill' : 'text'];
   const needle = (
-    <View aria-hidden style={[styles.needle, { transform: [{ rotate: `${-upDeg}deg` }] }]}>
-      <Icon name="triangle" size={9} colour={ink} />
-      <Text kind="strong" colour={ink} allowFontScaling={false}>
-        {t('plot.north')}
-      </Text>
-    </View>
+    <Svg width={32} height={32} viewBox="-16 -16 32 32">
+      <Path
+        d={NORTH}
+        transform={`rotate(${-upDeg})`}
+        fill="none"
+        stroke={ink}
+        strokeWidth={2.2}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+      />
+    </Svg>
   );
 
   return (
@@ -44,6 +52,7 @@ export function PlotButtons({ upDeg, zoom, onZoom }: Props) {
         onPress={() => onZoom(zoom === 1 ? CLOSE_ZOOM : 1)}
       />
       <View style={styles.last}>
+        {extra}
         <IconButton
           icon={night ? 'white-balance-sunny' : 'weather-night'}
           label={t(night ? 'plot.toDay' : 'plot.toNight')}
@@ -52,7 +61,7 @@ export function PlotButtons({ upDeg, zoom, onZoom }: Props) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: {
@@ -60,9 +69,8 @@ const styles = StyleSheet.create({
     top: space.sm,
     bottom: space.sm,
     right: space.md,
-    gap: space.sm,
+    gap: space.xs,
     pointerEvents: 'box-none',
   },
-  last: { marginTop: 'auto' },
-  needle: { alignItems: 'center' },
+  last: { marginTop: 'auto', gap: space.xs },
 });

@@ -13,7 +13,7 @@ interface Handlers {
   onPinch: (factor: number) => void;
 }
 
-/** Two fingers zoom. Where the sector can be edited, one finger drags its nearer edge or sweeps out a new one. */
+/** Two fingers zoom; or, while the sector is edited, one drags its nearer edge or sweeps out a new one. */
 export function usePlotGestures({ camera, sector, onSector, onPinch }: Handlers) {
   const drag = useRef<{ startDeg: number; edge: keyof Sector | null }>({ startDeg: 0, edge: null });
   const bearingAt = (touch: Point) => normalDeg(Math.round(directionDeg(unproject(camera, touch))));
@@ -21,7 +21,6 @@ export function usePlotGestures({ camera, sector, onSector, onPinch }: Handlers)
   const pinch = usePinchGesture({ runOnJS: true, onUpdate: ({ scaleChange }) => onPinch(scaleChange) });
   const pan = usePanGesture({
     runOnJS: true,
-    enabled: onSector !== undefined,
     maxPointers: 1,
     minDistance: 2,
     onBegin(touch) {
@@ -40,5 +39,5 @@ export function usePlotGestures({ camera, sector, onSector, onPinch }: Handlers)
       else onSector?.({ fromDeg: deg, toDeg: startDeg });
     },
   });
-  return useCompetingGestures(pinch, pan);
+  return useCompetingGestures(onSector ? pan : pinch);
 }

@@ -1,14 +1,16 @@
 import { useMemo } from 'react';
 
-import { useOpenSheet, useWatch } from '../../hooks/useApp';
+import { useWatch } from '../../hooks/useApp';
+import { useFrame } from '../../hooks/useFrame';
 import { t } from '../../i18n';
 import type { Berth } from '../../lib/fence/berth';
 import { fenceOf, type Fence } from '../../lib/fence/fence';
 import type { Status } from '../../lib/watch/status';
-import { IconButton } from '../../ui/IconButton';
-import { Sheet } from '../../ui/Sheet';
+import { ShareButton } from '../crew/ShareButton';
+import { ShareNotes } from '../crew/ShareNotes';
 import { Plot } from '../plot/Plot';
 import { FenceCard } from './FenceCard';
+import { LogButton } from './LogButton';
 import { LogCard } from './LogCard';
 import { Readouts } from './Readouts';
 import { STATUS_LOOKS, StatusBanner } from './StatusBanner';
@@ -21,30 +23,31 @@ import { WatchNotes } from './WatchNotes';
 // Each part selects what it shows, so a fix redraws the plot and the readouts and nothing else.
 
 function Banner({ status }: { status: Status }) {
-  const openSheet = useOpenSheet();
-  const openLog = () =>
-    void openSheet(() => (
-      <Sheet title={t('log.title')}>
-        <LogCard />
-      </Sheet>
-    ));
   return (
     <StatusBanner
       word={t(`watch.status.${status}`)}
       detail={useStatusDetail(status)}
       look={STATUS_LOOKS[status]}
     >
-      <IconButton icon="history" label={t('log.title')} onPress={openLog} />
+      <ShareButton />
     </StatusBanner>
   );
 }
 
 const CHIPS = <WatchChips />;
+const LOG_BUTTON = <LogButton />;
 
 function LivePlot({ fence, loaM, status }: { fence: Fence; loaM: number; status: Status }) {
   const live = useWatch(({ watch, track }) => ({ boat: watch?.fix ?? null, track }));
   return (
-    <Plot buttons fence={fence} loaM={loaM} colour={STATUS_LOOKS[status].colour} {...live}>
+    <Plot
+      buttons
+      extraButton={LOG_BUTTON}
+      fence={fence}
+      loaM={loaM}
+      colour={STATUS_LOOKS[status].colour}
+      {...live}
+    >
       {CHIPS}
     </Plot>
   );
@@ -56,6 +59,7 @@ function LiveReadouts({ fence }: { fence: Fence }) {
 }
 
 export function ArmedWatch({ berth, status }: { berth: Berth; status: Status }) {
+  const { wide, short } = useFrame();
   const fence = useMemo(() => fenceOf(berth), [berth]);
   return (
     <WatchLayout
@@ -64,8 +68,10 @@ export function ArmedWatch({ berth, status }: { berth: Berth; status: Status }) 
       footer={<WatchActions />}
     >
       <WatchNotes berth={berth} />
+      <ShareNotes />
       <LiveReadouts fence={fence} />
       <FenceCard berth={berth} />
+      {wide && !short && <LogCard />}
     </WatchLayout>
   );
 }

@@ -68,6 +68,13 @@ export function FenceCard({ berth }: { berth: Berth }) {
 
 const styles = StyleSheet.create({
   row: { gap: 0, paddingRight: space.sm },
-  sum: { flex: 1, minHeight: 64, justifyContent: 'center', paddingLeft: space.lg, paddingRight: space.xs },
+  sum: {
+    flex: 1,
+    minHeight: 64,
+    justifyContent: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.sm,
+  },
   why: { paddingHorizontal: space.lg, paddingTop: space.sm },
 });

@@ -61,7 +61,6 @@ export const watch = {
 export const plot = {
   fence: 'Fence %{length}',
   swing: 'Swing %{length}',
-  north: 'N',
   described: 'Plot. The boat is %{distance} from the mark, bearing %{bearing}.',
   noBoat: 'Plot of the fence.',
   toHeadsUp: 'Switch to heads-up',

@@ -4,12 +4,15 @@ import type { Point } from '../geo/plane';
 import { inUnit, toStored, UNITS, type LengthUnit } from '../units/units';
 
 export const ZOOM = { min: 0.25, max: 8 };
-/** Points kept clear at the sides, and above and below for the chips, labels and scale bar. */
-const MARGIN = { x: 22, y: 46 };
 
 export interface Size {
   width: number;
   height: number;
+}
+
+/** A view, with the points at its edges that the picture keeps clear of. */
+export interface Viewport extends Size {
+  clear: { top: number; right: number; bottom: number; left: number };
 }
 
 export interface Camera extends Size {
@@ -27,7 +30,7 @@ function turner(byDeg: number): (point: Point) => Point {
 
 /** Fits the points and the boat. Zooming in holds the boat where she is on screen, so she never leaves it. */
 export function cameraOn(
-  size: Size,
+  { clear, ...size }: Viewport,
   points: Point[],
   boat: Point | null,
   upDeg: number,
@@ -36,13 +39,15 @@ export function cameraOn(
   const upright = [...points, ...(boat ? [boat] : [])].map(turner(-upDeg));
   const [xs, ys] = [upright.map(({ x }) => x), upright.map(({ y }) => y)];
   const [left, right, top, bottom] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
-  const room = (length: number, margin: number) => Math.max(length - 2 * margin, 0.72 * length);
   const fit = Math.min(
-    room(size.width, MARGIN.x) / Math.max(1, right - left),
-    room(size.height, MARGIN.y) / Math.max(1, bottom - top),
+    Math.max(1, size.width - clear.left - clear.right) / Math.max(1, right - left),
+    Math.max(1, size.height - clear.top - clear.bottom) / Math.max(1, bottom - top),
   );
 
-  const middle = turner(upDeg)({ x: (left + right) / 2, y: (top + bottom) / 2 });
+  const middle = turner(upDeg)({
+    x: (left + right + (clear.right - clear.left) / fit) / 2,
+    y: (top + bottom + (clear.bottom - clear.top) / fit) / 2,
+  });
   const held = boat && zoom > 1 ? boat : middle;
   const centre = { x: held.x + (middle.x - held.x) / zoom, y: held.y + (middle.y - held.y) / zoom };
   return { ...size, centre, pointsPerM: fit * zoom, upDeg };

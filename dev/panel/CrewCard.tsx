@@ -1,0 +1,5 @@
+import type { Trial } from '../trial/trial';
+
+export function CrewCard(_props: { trial: Trial }) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Trial } from '../trial/trial';
+
+export function PlanningCard(_props: { trial: Trial }) {
+  return null;
+}

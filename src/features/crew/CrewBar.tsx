@@ -1,0 +1,3 @@
+export function CrewBar() {
+  return null;
+}

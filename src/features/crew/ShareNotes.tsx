@@ -1,0 +1,3 @@
+export function ShareNotes() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BoatsStack() {
+  return null;
+}

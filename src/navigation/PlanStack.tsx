@@ -1,0 +1,3 @@
+export function PlanStack() {
+  return null;
+}

@@ -1,0 +1,2 @@
+export type BoatsRoutes = { BoatList: undefined };
+export type PlanRoutes = { Planner: undefined };

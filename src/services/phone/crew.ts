@@ -1,0 +1,5 @@
+import type { CrewPorts } from '../crew/ports';
+
+export function createCrewPorts(): CrewPorts {
+  return {};
+}
