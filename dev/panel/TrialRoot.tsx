@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { useStore } from 'zustand';
 
 import { PaletteContext } from '../../src/theme/context';
@@ -19,6 +20,9 @@ import { PhoneScreen } from './PhoneScreen';
 import { PlanningCard } from './PlanningCard';
 import { SeaCards } from './SeaCards';
 import { Tray } from './Tray';
+
+// Phones do this by default. Without it a browser keeps drawing the tabs that are out of sight.
+enableScreens();
 
 const PANEL_WIDTH = 400;
 

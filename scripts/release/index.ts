@@ -1,12 +1,11 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { z } from 'zod';
 
+import { expo, ROOT } from '../expo';
 import { faultsIn, megabytes } from './bundle';
 
-const ROOT = join(__dirname, '../..');
 const OUT = join(ROOT, 'out/release');
 const PLATFORMS = ['android', 'ios'] as const;
 
@@ -23,36 +22,31 @@ const compiles = !(process.platform === 'linux' && process.arch.startsWith('arm'
 if (!compiles)
   console.log("Hermes's compiler does not run on Arm Linux, so the bytecode's size is not checked.");
 
-execFileSync(
-  process.execPath,
-  [
-    require.resolve('expo/bin/cli'),
+async function main() {
+  await expo([
     'export',
     ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
     '--source-maps',
     '--output-dir',
     OUT,
     ...(compiles ? [] : ['--no-bytecode']),
-  ],
-  {
-    cwd: ROOT,
-    stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
-  },
-);
+  ]);
 
-const { fileMetadata } = metadataSchema.parse(readExported('metadata.json'));
+  const { fileMetadata } = metadataSchema.parse(readExported('metadata.json'));
 
-for (const platform of PLATFORMS) {
-  const { bundle } = fileMetadata[platform];
-  const { sources } = sourceMapSchema.parse(readExported(`${bundle}.map`));
-  const bytes = statSync(join(OUT, bundle)).size;
-  console.log(
-    `${platform}: ${megabytes(bytes)} of ${compiles ? 'bytecode' : 'JavaScript'} from ${sources.length} files`,
-  );
+  for (const platform of PLATFORMS) {
+    const { bundle } = fileMetadata[platform];
+    const { sources } = sourceMapSchema.parse(readExported(`${bundle}.map`));
+    const bytes = statSync(join(OUT, bundle)).size;
+    console.log(
+      `${platform}: ${megabytes(bytes)} of ${compiles ? 'bytecode' : 'JavaScript'} from ${sources.length} files`,
+    );
 
-  for (const fault of faultsIn({ sources, bytecodeBytes: compiles ? bytes : null })) {
-    console.error(`The ${platform} bundle cannot be released: ${fault}.`);
-    process.exitCode = 1;
+    for (const fault of faultsIn({ sources, bytecodeBytes: compiles ? bytes : null })) {
+      console.error(`The ${platform} bundle cannot be released: ${fault}.`);
+      process.exitCode = 1;
+    }
   }
 }
+
+void main();

@@ -51,6 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <Touchable
             key={key}
             role="tab"
+            aria-label={t(`shell.tabs.${tab}`)}
             aria-selected={chosen}
             onPress={press}
             style={[styles.tab, wide && styles.wideTab, { borderColor: chosen ? accent : card }]}

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { enableScreens } from 'react-native-screens';
 
 import { useApp } from '../hooks/useApp';
 import { CrewScreen } from '../screens/CrewScreen';
@@ -11,9 +10,6 @@ import { InviteLinks } from './InviteLinks';
 import { PlanStack } from './PlanStack';
 import type { TabRoutes } from './routes/tabs';
 import { TabBar } from './TabBar';
-
-// Phones do this by default. Without it a browser keeps drawing the tabs that are out of sight.
-enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

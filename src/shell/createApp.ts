@@ -14,6 +14,7 @@ import { createSetup } from '../store/setup';
 /** Wires the runners to the stores. It needs no screen, so a launch in the background keeps the watch too. */
 export function createApp(services: Services): App {
   const [{ measurementSystem, regionCode }] = getLocales();
+  // A browser names no measurement system.
   const usesFeet = measurementSystem ? measurementSystem === 'us' : regionCode === 'US';
 
   const runtime = createRuntime(services.phone, () => settings.getState());
@@ -23,10 +24,10 @@ export function createApp(services: Services): App {
   const fleet = createFleet(runtime, watch);
   const crew = createCrew(runtime, watch, services.crew);
 
-  // With no watch to bring back, this ends any location session that an earlier run left with the system.
-  const ready = Promise.all([settings.ready, watch.ready, setup.ready, fleet.ready, crew.ready]).then(
-    runtime.gps.restart,
-  );
+  const ready = Promise.all([settings.ready, watch.ready, setup.ready, fleet.ready, crew.ready]).then(() => {
+    // Ends any location session that an earlier run left with the system.
+    if (!watch.view.getState().watch) runtime.gps.restart();
+  });
   return {
     services,
     runtime,

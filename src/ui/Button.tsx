@@ -30,6 +30,7 @@ export function Button({ label, onPress, kind = 'primary', icon, small, disabled
   const { fill, edge, ink } = KINDS[disabled ? 'plain' : kind];
   return (
     <Touchable
+      aria-label={label}
       onPress={onPress}
       disabled={disabled}
       filled={fill !== 'card'}

@@ -91,14 +91,18 @@ function newPlayer(sound) {
   return (players[sound] = player);
 }
 
-export function phoneOn(system, { criticalAlerts = false } = {}) {
-  jest.resetAllMocks();
+export function runOn(system, { criticalAlerts = false } = {}) {
   Platform.OS = system;
   jest.requireMock('expo-constants').default.expoConfig = {
     android: { package: 'app.rodestead' },
     extra: { criticalAlerts },
   };
   jest.requireMock('expo-audio').createAudioPlayer.mockImplementation(newPlayer);
+}
+
+export function phoneOn(system, options) {
+  jest.resetAllMocks();
+  runOn(system, options);
   return createPhone();
 }
 

@@ -13,8 +13,9 @@ import { directionDeg, toPlane, type Point } from '../../lib/geo/plane';
 import { cameraOn, projector, ZOOM, type Size } from '../../lib/plot/camera';
 import type { Track } from '../../lib/track/track';
 import { clamp } from '../../lib/units/range';
-import { usePalette } from '../../theme/context';
-import type { Colour } from '../../theme/palettes';
+import { PaletteContext, usePalette } from '../../theme/context';
+import { PALETTES, type Colour } from '../../theme/palettes';
+import { Backdrop } from './Backdrop';
 import { BoatLayer } from './BoatLayer';
 import { FenceLayer } from './FenceLayer';
 import { PlotButtons } from './PlotButtons';
@@ -47,6 +48,7 @@ function bowDegAt(boat: Point, marks: Point[]): number {
 
 function Chart({
   size,
+  pictured,
   fence,
   loaM,
   boat,
@@ -55,7 +57,7 @@ function Chart({
   buttons = false,
   extraButton,
   onSector,
-}: Scene & { size: Size }) {
+}: Scene & { size: Size; pictured: boolean }) {
   const unit = useUnit();
   const [zoom, setZoom] = useState(1);
   const headsUp = useSettings((settings) => settings.headsUp) && buttons;
@@ -86,6 +88,7 @@ function Chart({
 
   return (
     <>
+      {pictured && <Backdrop camera={camera} origin={origin} />}
       <GestureDetector gesture={gesture} touchAction={onSector ? 'none' : 'pan-y'}>
         <View accessible role="img" aria-label={label} collapsable={false} style={StyleSheet.absoluteFill}>
           {track && <TrackLayer track={track} origin={origin} camera={camera} />}
@@ -116,9 +119,13 @@ interface Props extends Scene {
 /** The anchorage to scale. The boat's watch, the crew's and every preview draw this one. */
 export function Plot({ style, children, ...scene }: Props) {
   const [size, setSize] = useState<Size | null>(null);
+  const pictured = useSettings(({ satellite, night }) => satellite && !night);
+  const theme = usePalette();
+  // Imagery is dark, and so is the ground when there is none to be had.
+  const palette = pictured ? PALETTES.dark : theme;
   return (
     <View
-      style={[styles.plot, { backgroundColor: usePalette().water }, style]}
+      style={[styles.plot, { backgroundColor: palette.water }, style]}
       onLayout={({
         nativeEvent: {
           layout: { width, height },
@@ -128,8 +135,10 @@ export function Plot({ style, children, ...scene }: Props) {
         if (width > 0 && height > 0) setSize({ width, height });
       }}
     >
-      {size && <Chart size={size} {...scene} />}
-      {children}
+      <PaletteContext value={palette}>
+        {size && <Chart size={size} pictured={pictured} {...scene} />}
+        {children}
+      </PaletteContext>
     </View>
   );
 }

@@ -3,7 +3,6 @@ import { arming } from './arming';
 import { boats } from './boats';
 import { common, field, units } from './common';
 import { crew } from './crew';
-import { map } from './map';
 import { phone } from './phone';
 import { plan } from './plan';
 import { ready } from './ready';
@@ -20,7 +19,6 @@ export const en = {
   crew,
   field,
   log,
-  map,
   phone,
   plan,
   plot,

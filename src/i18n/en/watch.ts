@@ -62,6 +62,7 @@ export const plot = {
   fence: 'Fence %{length}',
   swing: 'Swing %{length}',
   described: 'Plot. The boat is %{distance} from the mark, bearing %{bearing}.',
+  credit: 'Google Maps · %{credit}',
   noBoat: 'Plot of the fence.',
   toHeadsUp: 'Switch to heads-up',
   toNorthUp: 'Switch to north-up',

@@ -4,7 +4,10 @@ function listen() {
   const { play } = HTMLMediaElement.prototype;
   window.heard = { chimes: 0, sirens: new Set() };
   HTMLMediaElement.prototype.play = function () {
-    if (this.src.includes('chime')) window.heard.chimes += 1;
+    if (this.src.includes('chime')) {
+      window.heard.chimes += 1;
+      window.heard.chimeVolume = this.volume;
+    }
     if (this.src.includes('siren')) window.heard.sirens.add(this);
     return play.call(this);
   };
