@@ -13,8 +13,8 @@ import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-function firstTab({ watch, crew }: App): keyof TabRoutes {
-  if (watch.view.getState().watch) return 'Watch';
+function firstTab({ watch, setup, crew }: App): keyof TabRoutes {
+  if (watch.view.getState().watch || setup.getState().marks.length > 0) return 'Watch';
   return crew.isFollowing() ? 'Crew' : 'Boats';
 }
 

@@ -34,7 +34,9 @@ export function googleImagery(options: Options): Satellite['imageryFor'] {
   let held: { session: string; renewAt: number } | null = null;
 
   const query = (values: Record<string, string | number>) =>
-    new URLSearchParams(Object.entries({ ...values, key }) as [string, string][]).toString();
+    new URLSearchParams(
+      Object.entries<string | number>({ ...values, key }).map(([name, value]) => [name, String(value)]),
+    ).toString();
 
   async function call(path: string, init?: RequestInit): Promise<unknown> {
     const response = await fetch(`${host}${path}`, { ...init, signal: AbortSignal.timeout(timeoutMs) });

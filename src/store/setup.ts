@@ -15,12 +15,13 @@ const schema = z.object({
   /** Marked but not yet armed on. Stored, since an anchor cannot be seen to drop twice. */
   marks: z.array(markSchema),
   markedAt: z.number().nullable(),
+  assumedSwingsM: z.array(z.number().nullable()),
   sector: sectorSchema.nullable(),
   tolerances: z.record(z.string(), z.number().min(0)),
 });
 export type Setup = z.infer<typeof schema>;
 
-export const UNMARKED = { marks: [], markedAt: null } satisfies Partial<Setup>;
+export const UNMARKED = { marks: [], markedAt: null, assumedSwingsM: [] } satisfies Partial<Setup>;
 
 const BLANK: Setup = {
   ...UNMARKED,

@@ -21,21 +21,33 @@ interface Props {
   tone: Tone;
   text: string;
   icon?: IconName;
+  /** For a pinned footer, where room is short. */
+  small?: boolean;
   onDismiss?: () => void;
   /** What to do about it. */
   children?: ReactNode;
 }
 
-export function Note({ tone, text, icon, onDismiss, children }: Props) {
+export function Note({ tone, text, icon, small, onDismiss, children }: Props) {
   const palette = usePalette();
   return (
     <View
-      style={[styles.note, { backgroundColor: palette[`${tone}Wash`], borderColor: `${palette[tone]}66` }]}
+      style={[
+        styles.note,
+        small && styles.small,
+        { backgroundColor: palette[`${tone}Wash`], borderColor: `${palette[tone]}66` },
+      ]}
     >
       <Row gap="md">
         <Icon name={icon ?? TONE_ICONS[tone]} colour={tone} />
         <Fill>
-          <Text role={tone === 'danger' ? 'alert' : undefined}>{text}</Text>
+          <Text
+            kind={small ? 'caption' : 'body'}
+            colour="text"
+            role={tone === 'danger' ? 'alert' : undefined}
+          >
+            {text}
+          </Text>
         </Fill>
         {onDismiss && (
           <Touchable aria-label={t('common.dismiss')} onPress={onDismiss} style={styles.dismiss}>
@@ -50,5 +62,6 @@ export function Note({ tone, text, icon, onDismiss, children }: Props) {
 
 const styles = StyleSheet.create({
   note: { gap: space.sm, padding: space.md, borderWidth: 1, borderRadius: radius.sm },
+  small: { paddingVertical: space.xs },
   dismiss: { alignItems: 'center', justifyContent: 'center', margin: -space.md, borderRadius: radius.sm },
 });

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFrame } from '../hooks/useFrame';
 import type { Figure } from '../i18n/format';
+import { usePalette } from '../theme/context';
 import type { Colour } from '../theme/palettes';
 import { space } from '../theme/tokens';
 import { Card } from './Card';
@@ -17,13 +18,16 @@ interface Props {
 /** A readout. Put two or three in a `Row align="stretch"`. */
 export function Tile({ label, figure, colour }: Props) {
   const { narrow, short } = useFrame();
+  const palette = usePalette();
+  // An edge as well, since in night view the figure's colour says nothing.
+  const alarming = colour === 'danger' || colour === 'warn';
   return (
     <Card
       flush
       accessible
       role="group"
       aria-label={`${label} ${figure?.value ?? ''} ${figure?.unit ?? ''}`}
-      style={styles.tile}
+      style={[styles.tile, alarming && { borderColor: palette[colour] }]}
     >
       <Text kind="label" maxFontSizeMultiplier={1.4} style={styles.centred}>
         {label}

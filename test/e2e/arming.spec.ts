@@ -44,7 +44,7 @@ test('missing, unreadable and too short lengths each name their cause', async ({
   await expect(app.text('The rode does not reach the bottom')).toBeVisible();
   await expect(app.button('Arm the watch')).toBeDisabled();
   await app.type({ 'Rode out': '12' });
-  await expect(app.text('Scope is only 2.4:1')).toBeVisible();
+  await expect(app.text('Scope is only 2.4:1').last()).toBeInViewport();
   await app.armFirstNight();
 });
 
@@ -120,4 +120,27 @@ test('a mark survives a restart, and brings a reminder if it is not armed', asyn
   await expect(app.tray).toContainText('The watch is not armed');
   await app.armFirstNight();
   await expect(app.tray).not.toContainText('The watch is not armed');
+});
+
+test('a bounced tap marks one anchor, not both', async ({ app }) => {
+  await app.tab('Watch');
+  await app.choose('Bahamian');
+  await expect(app.text(/GPS ±/)).toBeVisible();
+  await app.button('Mark first anchor').dblclick();
+  await app.tap('Mark second anchor');
+  await expect(app.text('Both anchors are marked on the same spot')).toBeInViewport();
+});
+
+test('a ring re-armed from another cabin is centred there', async ({ app }) => {
+  await app.tab('Watch');
+  await app.choose('Med moor');
+  await app.type({ 'Boat length': '40' });
+  await app.armFirstNight();
+  await app.tap('Disarm');
+  await app.tap('Disarm');
+  await app.panel('Motor 30 m');
+  await app.wait(20);
+  await app.tap('Re-arm');
+  await app.tap('Centre the ring here');
+  await expect(app.status).toHaveText('SAFE');
 });

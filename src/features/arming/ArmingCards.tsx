@@ -108,7 +108,7 @@ export function ArmingCards({ arming }: { arming: Arming }) {
           )}
         </Card>
       )}
-      <BlindSpot type={type} />
+      {type !== 'ring' && <BlindSpot type={type} />}
     </>
   );
 }

@@ -8,14 +8,25 @@ import { Plot } from '../plot/Plot';
 
 interface Props {
   berth: Berth;
+  /** The berth that it would replace. */
+  was?: Berth;
   boat: Mark | null;
   track?: Track;
   onSector?: (sector: Sector) => void;
 }
 
 /** A fence that is not guarding the boat yet, so it is never drawn in SAFE's green. */
-export function BerthPreview({ berth, ...scene }: Props) {
+export function BerthPreview({ berth, was, ...scene }: Props) {
   const fence = useMemo(() => fenceOf(berth), [berth]);
   const minHeight = useFrame().short ? 190 : 260;
-  return <Plot fence={fence} loaM={berth.loaM} colour="accent" style={{ minHeight }} {...scene} />;
+  return (
+    <Plot
+      fence={fence}
+      ghost={was && fenceOf(was)}
+      loaM={berth.loaM}
+      colour="accent"
+      style={{ minHeight }}
+      {...scene}
+    />
+  );
 }

@@ -6,14 +6,16 @@ import { useFrame } from '../../hooks/useFrame';
 import { usePosition } from '../../hooks/usePosition';
 import { t } from '../../i18n';
 import type { Berth, Sector } from '../../lib/fence/berth';
+import { changeOf } from '../../lib/fence/change';
 import { refusalOf, trespassOf } from '../../lib/fence/objections';
 import { space } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Note } from '../../ui/Note';
+import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { BerthPreview } from './BerthPreview';
-import { describeRefusal, describeTrespass } from './words';
+import { describeChange, describeRefusal, describeTrespass } from './words';
 
 /** What every sheet that changes a berth is given. */
 export interface ChangeProps {
@@ -28,41 +30,56 @@ interface Props {
   next: Berth;
   onConfirm: () => void;
   onSector?: (sector: Sector) => void;
+  /** A button beside Confirm. */
+  otherAction?: ReactNode;
   children: ReactNode;
 }
 
-/** Draws a change as it is made, says what is wrong with it, and changes nothing until it is confirmed. */
-export function ChangeSheet({ next, onConfirm, onSector, children, ...words }: Props) {
+/** Draws a change as it is made, says what it comes to, and changes nothing until it is confirmed. */
+export function ChangeSheet({ title, subtitle, next, onConfirm, onSector, otherAction, children }: Props) {
   const unit = useUnit();
-  const { wide } = useFrame();
+  const { wide, short } = useFrame();
   const newest = usePosition();
-  const { judged, track } = useWatch((view) => ({
-    judged: view.watch?.fix,
-    track: view.watch ? view.track : undefined,
-  }));
-  const boat = judged ?? newest?.fix ?? null;
+  const armed = useWatch(({ watch, track }) => watch && { berth: watch.berth, fix: watch.fix, track });
+  const boat = armed?.fix ?? newest?.fix ?? null;
   const refusal = refusalOf(next);
-  const trespass = boat && !refusal && trespassOf(next, boat);
+  const trespass = boat && trespassOf(next, boat);
+  const change = armed && changeOf(armed.berth, next);
+  const risky = !!trespass || change?.drastic === true;
+  const outcome = refusal
+    ? describeRefusal(refusal, next, unit)
+    : [change && describeChange(change, unit), trespass && describeTrespass(trespass, unit)]
+        .filter(Boolean)
+        .join(' ');
 
   const footer = (
     <>
-      {refusal && <Note tone="danger" text={describeRefusal(refusal, next, unit)} />}
-      {trespass && <Note tone="warn" text={describeTrespass(trespass, unit)} />}
-      <Button
-        kind={trespass ? 'danger' : 'primary'}
-        label={t(trespass ? 'arming.confirmAnyway' : 'arming.confirm')}
-        disabled={refusal !== null}
-        onPress={onConfirm}
-      />
+      {outcome !== '' && <Note small tone={refusal ? 'danger' : risky ? 'warn' : 'accent'} text={outcome} />}
+      <Row align="stretch">
+        {otherAction}
+        <Button
+          kind={risky ? 'danger' : 'primary'}
+          label={t(risky ? 'arming.confirmAnyway' : 'arming.confirm')}
+          disabled={refusal !== null}
+          onPress={onConfirm}
+          style={{ flex: 1 }}
+        />
+      </Row>
     </>
   );
   const half = wide && { flex: 1 };
   return (
-    <Sheet {...words} broad={wide} footer={footer}>
+    <Sheet title={title} subtitle={short ? undefined : subtitle} broad={wide} footer={footer}>
       <View style={{ flexDirection: wide ? 'row-reverse' : 'column', gap: space.sm }}>
         <View style={half}>{children}</View>
-        <Card flush style={half}>
-          <BerthPreview berth={next} boat={boat} track={track} onSector={onSector} />
+        <Card flush style={half && [half, { alignSelf: 'flex-start' }]}>
+          <BerthPreview
+            berth={next}
+            was={armed?.berth}
+            boat={boat}
+            track={armed?.track}
+            onSector={onSector}
+          />
         </Card>
       </View>
     </Sheet>

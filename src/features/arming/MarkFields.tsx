@@ -65,7 +65,7 @@ export function MarkFields({ marking }: { marking: Marking }) {
           kind="plain"
           icon="compass-outline"
           label={t('arming.useCompass')}
-          onPress={() => enter({ bearingDeg: undefined })}
+          onPress={() => enter({ bearingDeg: undefined, from: undefined })}
         />
       )}
     </>

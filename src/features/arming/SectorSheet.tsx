@@ -29,6 +29,15 @@ export function SectorSheet({ berth, onChange }: ChangeProps) {
       subtitle={t('arming.sector.how')}
       next={next}
       onSector={reset}
+      otherAction={
+        berth.sector && (
+          <Button
+            kind="plain"
+            label={t('arming.sector.remove')}
+            onPress={() => onChange({ ...berth, sector: null })}
+          />
+        )
+      }
       onConfirm={() => void handleSubmit(() => onChange(next))()}
     >
       <Card>
@@ -40,14 +49,6 @@ export function SectorSheet({ berth, onChange }: ChangeProps) {
             <QuantityField {...bearing} name="toDeg" label={t('arming.sector.to')} objection={objection} />
           </Fill>
         </Row>
-        {berth.sector && (
-          <Button
-            small
-            kind="plain"
-            label={t('arming.sector.remove')}
-            onPress={() => onChange({ ...berth, sector: null })}
-          />
-        )}
       </Card>
     </ChangeSheet>
   );

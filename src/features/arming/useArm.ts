@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useApp, useUnit } from '../../hooks/useApp';
 import { t } from '../../i18n';
-import type { Berth } from '../../lib/fence/berth';
+import { fenceTypeOf, markSchema, type Berth } from '../../lib/fence/berth';
 import { trespassOf } from '../../lib/fence/objections';
 import { isVague, type Fix } from '../../lib/watch/fix';
 import { markingFitness } from '../../lib/watch/intake';
@@ -36,7 +36,7 @@ function whereSheIs({ gps, phone }: Runtime): Promise<Fix | null> {
 
 /** The one way to start a watch: say first if she is outside it, then ask "Will it wake me?" if need be. */
 export function useArm() {
-  const { runtime, settings } = useApp();
+  const { runtime, settings, watch } = useApp();
   const unit = useUnit();
   const confirm = useConfirm();
   const openReadiness = useOpenReadiness();
@@ -53,10 +53,14 @@ export function useArm() {
     setBusy(false);
 
     const trespass = fix && !isVague(fix) && trespassOf(berth, fix);
-    const text = trespass && describeTrespass(trespass, unit);
-    if (text && !(await confirm({ title: t('arming.trespass.title'), text, yes: t('arming.armAnyway') })))
-      return;
-    start(berth);
+    // A ring belongs round wherever the phone now lies.
+    const recentre = trespass && fenceTypeOf(berth) === 'ring';
+    if (trespass) {
+      const words = { title: t('arming.trespass.title'), text: describeTrespass(trespass, unit) };
+      if (!(await confirm({ ...words, yes: t(recentre ? 'arming.recentre' : 'arming.armAnyway') }))) return;
+    }
+    if (recentre) watch.arm({ ...berth, marks: [markSchema.parse(fix)] });
+    else start(berth);
     if (failing().length > 0 || !settings.getState().readinessSeen) openReadiness();
   }
 

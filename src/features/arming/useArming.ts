@@ -1,6 +1,7 @@
 import { useApp } from '../../hooks/useApp';
 import { useLive } from '../../hooks/useLive';
 import type { Berth, FenceType, Mark, Tackle } from '../../lib/fence/berth';
+import { markDoubt, scopeDoubt } from '../../lib/fence/doubts';
 import { refusalOf } from '../../lib/fence/objections';
 import { toleranceFor } from '../../store/setup';
 import { useArm } from './useArm';
@@ -22,11 +23,13 @@ export function useArming({ type, tackle, onIncomplete }: Source) {
   const {
     marks: allMarks,
     markedAt,
+    assumedSwingsM,
     sector,
     toleranceM,
   } = useLive(setup, (all) => ({
     marks: all.marks,
     markedAt: all.markedAt,
+    assumedSwingsM: all.assumedSwingsM,
     sector: type === 'ring' ? null : all.sector,
     toleranceM: tackle ? toleranceFor(all.tolerances, tackle) : 0,
   }));
@@ -47,7 +50,11 @@ export function useArming({ type, tackle, onIncomplete }: Source) {
     const mark = await marking.take();
     if (!mark) return;
     marking.reset();
-    setup.setState({ marks: [...marks, mark], markedAt: runtime.phone.clock.now() });
+    setup.setState({
+      marks: [...marks, mark],
+      markedAt: runtime.phone.clock.now(),
+      assumedSwingsM: [...assumedSwingsM.slice(0, marks.length), marking.assumedSwingM],
+    });
   }
 
   async function armNow() {
@@ -59,9 +66,11 @@ export function useArming({ type, tackle, onIncomplete }: Source) {
     if (berth && !refusalOf(berth)) await arm(berth, watch.arm);
   }
 
+  const ageMs = runtime.phone.clock.now() - (markedAt ?? 0);
   return {
     type,
     tackle,
+    doubt: markDoubt({ marks, ageMs, assumedSwingsM }, tackle) ?? (tackle && scopeDoubt(tackle)),
     marks,
     markedAt,
     toMark,

@@ -5,6 +5,7 @@ import { useCompass } from '../../hooks/useCompass';
 import { usePosition } from '../../hooks/usePosition';
 import type { FenceType, Mark, Tackle } from '../../lib/fence/berth';
 import { swingOf } from '../../lib/fence/fence';
+import { reachesBottom } from '../../lib/fence/objections';
 import { travel } from '../../lib/geo/position';
 import type { Fix } from '../../lib/watch/fix';
 import { markingFitness } from '../../lib/watch/intake';
@@ -26,6 +27,8 @@ interface Entries {
   method: Method;
   bearingDeg?: number | null;
   distanceM?: number | null;
+  /** Where they are measured from, when that is not the boat as she lies now. */
+  from?: Mark;
   insists?: boolean;
 }
 
@@ -46,10 +49,12 @@ export function useMarking(
   const boat = usePosition()?.fix ?? null;
   const swingM = tackle && swingOf(tackle, index);
   // She is taken to lie back on her rode, with the phone amidships.
-  const { bearingDeg = compassDeg, distanceM = swingM && swingM - tackle.loaM / 2 } = entries;
+  const offeredM = swingM && reachesBottom(tackle) ? swingM - tackle.loaM / 2 : null;
+  const { bearingDeg = compassDeg, distanceM = offeredM } = entries;
+  const from = away && entries.bearingDeg !== undefined ? entries.from : undefined;
   const [towardDeg, lengthM] = away ? [bearingDeg ?? NaN, distanceM ?? NaN] : [0, 0];
   const placed = !Number.isNaN(towardDeg + lengthM);
-  const markFrom = (fix: Fix): Mark => ({ ...travel(fix, towardDeg, lengthM), accuracyM: fix.accuracyM });
+  const markFrom = (fix: Mark): Mark => ({ ...travel(fix, towardDeg, lengthM), accuracyM: fix.accuracyM });
 
   /** Null if an entry is missing, or the skipper gives up waiting for a fix. */
   async function take(): Promise<Mark | null> {
@@ -57,6 +62,7 @@ export function useMarking(
       enter({ insists: true });
       return null;
     }
+    if (from) return markFrom(from);
     const newest = gps.newest.getState();
     const isGood = newest && markingFitness(newest.fix, phone.clock.now() - newest.arrivedAt) === 'good';
     const bareFenceM = swingM && swingM + toleranceM;
@@ -76,7 +82,8 @@ export function useMarking(
     boat,
     hasCompass: compassDeg !== null,
     followsCompass: entries.bearingDeg === undefined,
-    preview: boat && placed ? markFrom(boat) : null,
+    preview: boat && placed ? markFrom(from ?? boat) : null,
+    assumedSwingM: away && entries.distanceM === undefined ? swingM : null,
     enter,
     take,
     /** For the next anchor, which lies somewhere else. */

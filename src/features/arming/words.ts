@@ -1,6 +1,15 @@
 import { t } from '../../i18n';
-import { figure, formatBearing, formatDistance, formatQuantity } from '../../i18n/format';
+import {
+  figure,
+  formatBearing,
+  formatDistance,
+  formatDuration,
+  formatQuantity,
+  formatScope,
+} from '../../i18n/format';
 import type { Berth, Sector, Tackle } from '../../lib/fence/berth';
+import { NOTICED_M, type Change } from '../../lib/fence/change';
+import type { Doubt } from '../../lib/fence/doubts';
 import { fenceOf } from '../../lib/fence/fence';
 import type { Refusal, Trespass } from '../../lib/fence/objections';
 import { inUnit, type LengthUnit } from '../../lib/units/units';
@@ -22,6 +31,26 @@ export function describeRefusal(refusal: Refusal, tackle: Tackle, unit: LengthUn
 export function describeTrespass(trespass: Trespass, unit: LengthUnit): string {
   if (trespass.kind === 'inSector') return t('arming.trespass.inSector');
   return t('arming.trespass.outside', { distance: formatDistance(Math.max(0.5, trespass.byM), unit) });
+}
+
+export function describeDoubt(doubt: Doubt): string {
+  return t(`arming.doubt.${doubt.kind}`, {
+    ...('ageMs' in doubt && { age: formatDuration(doubt.ageMs) }),
+    ...('scope' in doubt && { scope: formatScope(doubt.scope) }),
+  });
+}
+
+export function describeChange(
+  { movedM, fromRadiusM, toRadiusM, drastic }: Change,
+  unit: LengthUnit,
+): string {
+  const [from, to] = [formatDistance(fromRadiusM, unit), formatDistance(toRadiusM, unit)];
+  const sentences = [
+    movedM >= NOTICED_M && t('arming.change.moved', { distance: formatDistance(movedM, unit) }),
+    from !== to && t('arming.change.resized', { from, to }),
+    drastic && t('arming.change.drastic'),
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 export function fenceTitle(berth: Berth, unit: LengthUnit): string {

@@ -10,8 +10,9 @@ const HULL =
   'M0 -0.5C0.13 -0.32 0.18 -0.05 0.17 0.16L0.13 0.5H-0.13L-0.17 0.16C-0.18 -0.05 -0.13 -0.32 0 -0.5Z';
 const COCKPIT = 'M-0.07 0.14H0.07L0.06 0.4H-0.06Z';
 /** Points. Drawn smaller than this she could not be found at 03:00. */
-const LEAST_HULL = 16;
+const LEAST_HULL = 20;
 const ANCHOR = 'M0 -3.4V7M-3.4 -1H3.4M-6.4 2Q-5.6 7 0 7Q5.6 7 6.4 2M0 -7.4a2 2 0 1 0 0.01 0';
+const NUMERALS = ['M-2 -3L1 -5V5', 'M-3 -3C-2 -6 3 -6 3 -2C3 0 -1 2 -3 5H3'];
 const SIGNS: Record<FenceType, string> = {
   circle: ANCHOR,
   corridor: ANCHOR,
@@ -23,7 +24,7 @@ const SIGNS: Record<FenceType, string> = {
 interface Props {
   type: FenceType;
   marks: Point[];
-  boat: { at: Point; bowDeg: number; length: number; accuracy: number } | null;
+  boat: { at: Point; bowDeg: number; length: number; accuracy: number; stale: boolean } | null;
 }
 
 export function BoatLayer({ type, marks, boat }: Props) {
@@ -42,13 +43,30 @@ export function BoatLayer({ type, marks, boat }: Props) {
         <G key={index} testID="plot-mark" transform={`translate(${x} ${y})`}>
           <Circle r={13} fill={card} stroke={border} />
           <Path d={SIGNS[type]} fill="none" stroke={text} strokeWidth={1.8} strokeLinecap="round" />
+          {marks.length > 1 && (
+            <Path
+              d={NUMERALS[index]}
+              transform="translate(20 0)"
+              fill="none"
+              stroke={text}
+              strokeWidth={1.8}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
+          )}
         </G>
       ))}
       {boat && (
         <G transform={`translate(${boat.at.x} ${boat.at.y})`}>
           <Circle r={boat.accuracy} fill={accent} fillOpacity={0.18} stroke={accent} strokeOpacity={0.4} />
           <G transform={`rotate(${boat.bowDeg}) scale(${length})`}>
-            <Path testID="plot-boat" d={HULL} fill={text} stroke={water} strokeWidth={1.5 / length} />
+            <Path
+              testID="plot-boat"
+              d={HULL}
+              fill={boat.stale ? water : text}
+              stroke={boat.stale ? text : water}
+              strokeWidth={1.5 / length}
+            />
             <Path d={COCKPIT} fill={water} fillOpacity={0.55} />
           </G>
         </G>

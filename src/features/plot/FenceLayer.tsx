@@ -2,8 +2,8 @@ import { useId } from 'react';
 import { Circle, ClipPath, Defs, G, Path, Pattern } from 'react-native-svg';
 
 import { sectorSpanDeg, type Fence } from '../../lib/fence/fence';
-import { polar, type Point } from '../../lib/geo/plane';
-import { arc } from '../../lib/plot/outline';
+import { polar, toPlane, type Point } from '../../lib/geo/plane';
+import { arc, outlineOf } from '../../lib/plot/outline';
 import { usePalette } from '../../theme/context';
 import type { Colour } from '../../theme/palettes';
 import { pathRound } from './paths';
@@ -13,6 +13,7 @@ const ORIGIN = { x: 0, y: 0 };
 
 interface Props {
   fence: Fence;
+  ghost?: Fence;
   shape: Shape;
   project: (point: Point) => Point;
   colour: Colour;
@@ -20,7 +21,7 @@ interface Props {
   draggable: boolean;
 }
 
-export function FenceLayer({ fence: { sector, circles }, shape, project, colour, draggable }: Props) {
+export function FenceLayer({ fence: { sector, circles }, ghost, shape, project, colour, draggable }: Props) {
   const palette = usePalette();
   const id = useId().replace(/\W/g, '');
   const edge = pathRound(shape.edge.map(project));
@@ -28,6 +29,10 @@ export function FenceLayer({ fence: { sector, circles }, shape, project, colour,
   const wedge = sector && arc({ centre: ORIGIN, radius: radiusM }, sector.fromDeg, sectorSpanDeg(sector));
   const grips =
     sector && draggable ? [sector.fromDeg, sector.toDeg].map((deg) => project(polar(deg, radiusM))) : [];
+
+  const shift = ghost ? toPlane(circles[0].centre, ghost.circles[0].centre) : ORIGIN;
+  const ghostEdge =
+    ghost && outlineOf(ghost, 'radiusM').map(({ x, y }) => project({ x: x + shift.x, y: y + shift.y }));
 
   return (
     <>
@@ -39,6 +44,7 @@ export function FenceLayer({ fence: { sector, circles }, shape, project, colour,
           <Path d={edge} />
         </ClipPath>
       </Defs>
+      {ghostEdge && <Path d={pathRound(ghostEdge)} fill="none" stroke={palette.edge} />}
       <Path d={pathRound(shape.swing.map(project))} fill="none" stroke={palette.edge} strokeDasharray="4 6" />
       {wedge && (
         <G clipPath={draggable ? undefined : `url(#fence${id})`}>

@@ -29,7 +29,11 @@ const CLEAR = { top: 20, right: 20, bottom: 28, left: 20 };
 interface Scene {
   fence: Fence;
   loaM: number;
+  /** The fence that this one would replace, drawn faintly. */
+  ghost?: Fence;
   boat: Mark | null;
+  /** Her position is old news, so she is drawn hollow. */
+  stale?: boolean;
   track?: Track;
   /** The fence's. */
   colour: Colour;
@@ -50,8 +54,10 @@ function Chart({
   size,
   pictured,
   fence,
+  ghost,
   loaM,
   boat,
+  stale = false,
   track,
   colour,
   buttons = false,
@@ -71,14 +77,28 @@ function Chart({
   // The buttons sit in the corner that a tall plot's circle leaves free, unless the boat may be there.
   const cornerIsFree = size.height > size.width && !(boat && seaRoomM(fence, boat) < 0);
   const clear = buttons ? { ...CLEAR, top: 50, right: cornerIsFree ? CLEAR.right : 72 } : CLEAR;
-  const camera = cameraOn({ ...size, clear }, [...shape.edge, ...shape.marks], at, upDeg, zoom);
+  // A little past her, so that a boat far outside is not pressed against the edge.
+  const elbowRoom = at ? [{ x: at.x * 1.08, y: at.y * 1.08 }] : [];
+  const camera = cameraOn(
+    { ...size, clear: pictured ? { ...clear, bottom: 48 } : clear },
+    [...shape.edge, ...shape.marks, ...elbowRoom],
+    at,
+    upDeg,
+    zoom,
+  );
   const project = projector(camera);
   const onPinch = (factor: number) => setZoom((last) => clamp(last * factor, ZOOM));
   const gesture = usePlotGestures({ camera, sector: fence.sector, onSector, onPinch });
 
   const scaled = (lengthM: number) => lengthM * camera.pointsPerM;
   const drawn = boat &&
-    at && { at: project(at), bowDeg: bowDeg - upDeg, length: scaled(loaM), accuracy: scaled(boat.accuracyM) };
+    at && {
+      stale,
+      at: project(at),
+      bowDeg: bowDeg - upDeg,
+      length: scaled(loaM),
+      accuracy: scaled(boat.accuracyM),
+    };
   const label = at
     ? t('plot.described', {
         distance: formatDistance(Math.hypot(at.x, at.y), unit),
@@ -95,6 +115,7 @@ function Chart({
           <Svg {...size} style={StyleSheet.absoluteFill}>
             <FenceLayer
               fence={fence}
+              ghost={ghost}
               shape={shape}
               project={project}
               colour={colour}

@@ -14,6 +14,8 @@ import { Text } from '../../ui/Text';
 import type { Shape } from './useShape';
 
 const LABEL = { width: 140, height: 16 };
+/** A label hangs low enough for its ends to clear the curve. */
+const HALF_TEXT = 36;
 const LONGEST_BAR = 84;
 /** Points of radius under which a circle has no room for its label. */
 const LEAST_LABELLED = 70;
@@ -33,9 +35,12 @@ export function PlotLabels({ fence, shape, camera, colour }: Props) {
   const barM = scaleBarM(LONGEST_BAR / camera.pointsPerM, unit);
 
   // Just inside the top of each circle. A lens has two radii, which the fence's sum gives instead.
-  const under = (lengthM: number): Point => ({ x: centre.x, y: centre.y - lengthM * camera.pointsPerM + 9 });
+  const under = (lengthM: number): Point => ({
+    x: centre.x,
+    y: centre.y - Math.sqrt(Math.max(0, (lengthM * camera.pointsPerM) ** 2 - HALF_TEXT ** 2)) + 2,
+  });
   const roomy = shape.marks.length === 1 && radiusM * camera.pointsPerM >= LEAST_LABELLED;
-  const apart = shape.swing.length > 0 && (radiusM - swingM) * camera.pointsPerM > LABEL.height + 4;
+  const apart = shape.swing.length > 0 && (radiusM - swingM) * camera.pointsPerM > LABEL.height + 8;
   const label = (key: 'fence' | 'swing', lengthM: number, { x, y }: Point, ink: Colour) => (
     <Text
       kind="small"

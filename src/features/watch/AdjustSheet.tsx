@@ -12,6 +12,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { BlindSpot } from '../arming/BlindSpot';
 import { describeSector, fenceSum, fenceTitle } from '../arming/words';
+import { moveMarkTitle } from './MoveMarkSheet';
 import { useEdit, type SheetEdit } from './useEdit';
 
 interface Entry {
@@ -38,13 +39,7 @@ export function AdjustSheet({ berth, onChosen }: { berth: Berth; onChosen: () =>
       edit: 'mark',
       index,
       icon: 'crosshairs-gps',
-      title: t(
-        type !== 'corridor'
-          ? 'watch.adjust.mark'
-          : index
-            ? 'watch.adjust.secondMark'
-            : 'watch.adjust.firstMark',
-      ),
+      title: moveMarkTitle(berth, index),
       detail: formatPosition(mark),
     })),
   ];

@@ -38,7 +38,7 @@ const CHIPS = <WatchChips />;
 const LOG_BUTTON = <LogButton />;
 
 function LivePlot({ fence, loaM, status }: { fence: Fence; loaM: number; status: Status }) {
-  const live = useWatch(({ watch, track }) => ({ boat: watch?.fix ?? null, track }));
+  const live = useWatch(({ watch, track }) => ({ boat: watch?.fix ?? null, stale: watch?.gpsLost, track }));
   return (
     <Plot
       buttons
@@ -54,7 +54,11 @@ function LivePlot({ fence, loaM, status }: { fence: Fence; loaM: number; status:
 }
 
 function LiveReadouts({ fence }: { fence: Fence }) {
-  const live = useWatch(({ watch }) => ({ boat: watch?.fix ?? null, lastFixAt: watch?.lastFixAt ?? null }));
+  const live = useWatch(({ watch }) => ({
+    boat: watch?.fix ?? null,
+    lastFixAt: watch?.lastFixAt ?? null,
+    stale: watch?.gpsLost,
+  }));
   return <Readouts fence={fence} {...live} />;
 }
 
@@ -67,9 +71,9 @@ export function ArmedWatch({ berth, status }: { berth: Berth; status: Status }) 
       plot={<LivePlot fence={fence} loaM={berth.loaM} status={status} />}
       footer={<WatchActions />}
     >
+      <LiveReadouts fence={fence} />
       <WatchNotes berth={berth} />
       <ShareNotes />
-      <LiveReadouts fence={fence} />
       <FenceCard berth={berth} />
       {wide && !short && <LogCard />}
     </WatchLayout>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useApp, useOpenSheet, useUnit } from '../../hooks/useApp';
@@ -24,9 +25,11 @@ export function FenceCard({ berth }: { berth: Berth }) {
   const unit = useUnit();
   const confirm = useConfirm();
   const openSheet = useOpenSheet();
+  const [tightening, setTightening] = useState(false);
   const tightest = berth.trimM - leastTrimM(berth) < SLACK_M;
 
   async function step(way: -1 | 1) {
+    setTightening(way < 0);
     if (way < 0 && tightest) return;
     const next = trimmed(berth, way * STEP_M[unit]);
     const fix = watch.view.getState().watch?.fix;
@@ -40,7 +43,7 @@ export function FenceCard({ berth }: { berth: Berth }) {
   return (
     <Card flush>
       {/* Above the buttons, so that they stay under the thumb when it appears. */}
-      {tightest && (
+      {tightest && tightening && (
         <Text kind="caption" colour="text" aria-live="polite" style={styles.why}>
           {t(fenceTypeOf(berth) === 'ring' ? 'watch.tightestRing' : 'watch.tightest')}
         </Text>

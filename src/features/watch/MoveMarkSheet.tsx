@@ -7,11 +7,21 @@ import { ChangeSheet, type ChangeProps } from '../arming/ChangeSheet';
 import { MarkFields } from '../arming/MarkFields';
 import { useMarking } from '../arming/useMarking';
 
+export function moveMarkTitle({ marks }: Berth, index: number): string {
+  if (marks.length === 1) return t('watch.adjust.mark');
+  return t(index === 0 ? 'watch.adjust.firstMark' : 'watch.adjust.secondMark');
+}
+
 export function MoveMarkSheet({ berth, onChange, index }: ChangeProps & { index: number }) {
   const boat = useApp().runtime.gps.newest.getState()?.fix;
   const mark = berth.marks[index];
-  // It opens on the mark as it is, to be corrected rather than placed afresh.
-  const present = boat && mark && { bearingDeg: bearingDeg(boat, mark), distanceM: distanceM(boat, mark) };
+  // It opens on the mark as it is, measured from where she lay then, so her swinging never moves it.
+  const present = boat &&
+    mark && {
+      bearingDeg: bearingDeg(boat, mark),
+      distanceM: distanceM(boat, mark),
+      from: { ...boat, accuracyM: mark.accuracyM },
+    };
   const marking = useMarking(
     { type: fenceTypeOf(berth), tackle: berth, index, toleranceM: berth.toleranceM + berth.trimM },
     { method: 'away', ...present },
@@ -30,7 +40,7 @@ export function MoveMarkSheet({ berth, onChange, index }: ChangeProps & { index:
 
   return (
     <ChangeSheet
-      title={t('watch.adjust.mark')}
+      title={moveMarkTitle(berth, index)}
       subtitle={t('watch.adjust.meanwhile')}
       next={movedTo(marking.preview)}
       onConfirm={() => void confirm()}

@@ -18,10 +18,13 @@ interface Props {
   fence: Fence;
   boat: Position | null;
   lastFixAt: number | null;
+  /** The position is old news, and the figures are greyed. */
+  stale?: boolean;
 }
 
-export function Readouts({ fence, boat, lastFixAt }: Props) {
+export function Readouts({ fence, boat, lastFixAt, stale }: Props) {
   const unit = useUnit();
+  const ink = stale ? 'muted' : undefined;
   const roomM = boat ? seaRoomM(fence, boat) : 0;
   const toMarkM = boat ? Math.max(...fence.circles.map(({ centre }) => distanceM(centre, boat))) : 0;
   return (
@@ -29,9 +32,13 @@ export function Readouts({ fence, boat, lastFixAt }: Props) {
       <Tile
         label={t(roomM < 0 ? 'watch.outsideBy' : 'watch.seaRoom')}
         figure={boat && distanceFigure(Math.abs(roomM), unit)}
-        colour={roomM < 0 ? 'danger' : undefined}
+        colour={roomM < 0 ? 'danger' : ink}
       />
-      <Tile label={t(`watch.toMark.${fence.type}`)} figure={boat && distanceFigure(toMarkM, unit)} />
+      <Tile
+        label={t(`watch.toMark.${fence.type}`)}
+        figure={boat && distanceFigure(toMarkM, unit)}
+        colour={ink}
+      />
       <FixAge lastFixAt={lastFixAt} />
     </Row>
   );

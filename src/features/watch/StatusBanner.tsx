@@ -19,7 +19,7 @@ export interface Look {
 
 export const STATUS_LOOKS: Record<Status, Look> = {
   SAFE: { colour: 'good', icon: 'check-circle', filled: false },
-  CAUTION: { colour: 'warn', icon: 'alert-circle-outline', filled: false },
+  CAUTION: { colour: 'warn', icon: 'alert-circle-outline', filled: true },
   'NO GPS': { colour: 'warn', icon: 'crosshairs-off', filled: true },
   SWING: { colour: 'danger', icon: 'alert-octagon', filled: true },
   DRAGGING: { colour: 'danger', icon: 'alert', filled: true },

@@ -4,7 +4,6 @@ import { useApp, useWatch } from '../../hooks/useApp';
 import { useIsSeen } from '../../hooks/useIsSeen';
 import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
-import { formatDuration } from '../../i18n/format';
 import { ringsAgainAt, stateOf } from '../../lib/watch/status';
 import { space } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
@@ -15,15 +14,16 @@ import { useConfirm } from '../../ui/useConfirm';
 
 const MUTE_WIDTH = { flex: 3 };
 
-function Muted() {
-  const againAt = useWatch(({ watch }) => watch && ringsAgainAt(watch)) ?? 0;
+function Muted({ until, ringsAgain }: { until: number; ringsAgain: boolean }) {
+  const seconds = Math.max(0, Math.round((until - useNow()) / 1000));
+  const left = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
   return (
     <Card
       flush
       style={[MUTE_WIDTH, { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.md }]}
     >
-      <Text kind="strong">{t('watch.muted')}</Text>
-      <Text kind="caption">{t('watch.ringsAgain', { duration: formatDuration(againAt - useNow()) })}</Text>
+      <Text kind="strong">{t(ringsAgain ? 'watch.muted' : 'watch.swingMuted')}</Text>
+      <Text kind="caption">{t(ringsAgain ? 'watch.ringsAgain' : 'watch.muteLeft', { left })}</Text>
     </Card>
   );
 }
@@ -32,6 +32,10 @@ export function WatchActions() {
   const { watch, overlays, runtime } = useApp();
   const confirm = useConfirm();
   const state = useWatch((view) => stateOf(view.watch, runtime.phone.clock.now()));
+  const againAt = useWatch((view) => view.watch && ringsAgainAt(view.watch));
+  // This mute runs its full time even when she swings clear, and would cover her swinging back.
+  const swingMutedUntil = useWatch((view) => view.watch?.alarms.swing?.mutedUntil);
+  const until = againAt ?? swingMutedUntil;
   const seen = useIsSeen();
 
   useEffect(() => {
@@ -46,8 +50,8 @@ export function WatchActions() {
 
   return (
     <Row align="stretch">
-      {state === 'muted' ? (
-        <Muted />
+      {until && state !== 'alarm' ? (
+        <Muted until={until} ringsAgain={state === 'muted'} />
       ) : (
         <Button
           kind="danger"

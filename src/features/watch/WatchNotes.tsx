@@ -8,13 +8,16 @@ import { formatClock, formatDuration } from '../../i18n/format';
 import type { Berth } from '../../lib/fence/berth';
 import { lastGap, sirenThatPassed } from '../../lib/watch/hindsight';
 import type { LogEntry } from '../../lib/watch/log';
-import { blocksArming } from '../../lib/watch/readiness';
+import type { Check } from '../../lib/watch/readiness';
 import { failingIn } from '../../services/runtime/readiness';
 import { Button } from '../../ui/Button';
 import { Note } from '../../ui/Note';
 import { Row } from '../../ui/Row';
 import { FaultNote } from '../ready/FaultNote';
 import { useEdit } from './useEdit';
+
+/** With one of these the watch is blind or dumb, which is too much for a chip to say. */
+const GRAVE: Check[] = ['location', 'locationOn', 'precise', 'volume', 'notifications'];
 
 /** What the skipper should know beyond the status word. Most nights it shows nothing. */
 export function WatchNotes({ berth }: { berth: Berth }) {
@@ -30,12 +33,13 @@ export function WatchNotes({ berth }: { berth: Berth }) {
   const [dismissed, setDismissed] = useState<LogEntry[]>([]);
   const dismiss = (entry: LogEntry) => () => setDismissed([...dismissed, entry]);
   const gap = lastGap(log);
-  const passed = sirenThatPassed(log);
-  const blind = failing.find((check) => blocksArming(check) || check === 'precise');
+  const inside = useWatch(({ watch }) => watch?.beyond === false);
+  const passed = inside && sirenThatPassed(log);
+  const grave = GRAVE.find((check) => failing.includes(check));
 
   return (
     <>
-      {blind && <FaultNote check={blind} />}
+      {grave && <FaultNote check={grave} />}
       {failing.includes('alwaysOn') && (
         <Note tone="warn" icon="cellphone-lock" text={t('watch.onlyWhileOpen')} />
       )}

@@ -47,7 +47,7 @@ export const arming = {
   noGps: 'No GPS fix yet.',
   bearing: 'Bearing',
   distance: 'Distance',
-  useCompass: 'Take the bearing from the compass',
+  useCompass: 'Use the compass',
   mark: {
     anchor: 'Mark anchor',
     first: 'Mark first anchor',
@@ -101,12 +101,24 @@ export const arming = {
     from: 'From bearing',
     to: 'To bearing',
     empty: 'The two bearings are the same, so they enclose no water.',
-    remove: 'Remove the sector',
+    remove: 'Remove',
   },
   blindSpot: {
     corridor: 'One anchor can let go while the other holds her inside this fence, and then it will not ring.',
-    ring: 'This ring will not ring before the stern touches the quay or the shore. Check your lines too.',
+    ring: 'This ring will not ring before the stern touches the quay or the shore. ',
     ball: 'Mooring condition unverified. The watch can tell you that it has let go, not whether it will.',
+  },
+  doubt: {
+    oldMark: 'This mark is %{age} old. Redo it if the anchor has been up since.',
+    sameSpot: 'Both anchors are marked on the same spot. Redo them, unless they lie together.',
+    rodeChanged: 'The mark was placed by the old rode length. If that length was a slip, redo the mark.',
+    shortScope: 'Scope is only %{scope} at high water. Few anchors hold on less than 3:1.',
+    longScope: 'That is a scope of %{scope}. Check the lengths: too large a fence hides a drag.',
+  },
+  change: {
+    moved: 'The mark moves %{distance}.',
+    resized: 'The fence goes from %{from} to %{to}.',
+    drastic: 'She could go much farther before it rings.',
   },
   trespass: {
     title: 'The alarm would sound',
@@ -116,6 +128,7 @@ export const arming = {
   confirm: 'Confirm',
   confirmAnyway: 'Confirm anyway',
   arm: 'Arm the watch',
+  recentre: 'Centre the ring here',
   armAnyway: 'Arm anyway',
   finding: 'Arming…',
 };

@@ -16,6 +16,7 @@ export const watch = {
   doubtful: 'Just past the fence, within GPS error',
   moving: 'Moving %{bearing} at %{speed} · since %{time}',
   lying: 'Lying %{bearing} from the mark · since %{time}',
+  lastSeenOutside: 'GPS lost. She was last seen outside.',
   seaRoom: 'Sea room',
   outsideBy: 'Outside by',
   toMark: { circle: 'To anchor', corridor: 'Far anchor', ball: 'To ball', ring: 'Off centre' },
@@ -46,7 +47,9 @@ export const watch = {
   unverified: 'Mooring condition unverified',
   mute: 'Mute 5 min',
   muted: 'Muted',
-  ringsAgain: 'Rings again in %{duration}',
+  ringsAgain: 'Rings again in %{left}',
+  swingMuted: 'Swing muted',
+  muteLeft: '%{left} to go',
   disarm: {
     button: 'Disarm',
     title: 'Disarm the watch?',

@@ -28,7 +28,7 @@ function turner(byDeg: number): (point: Point) => Point {
   return ({ x, y }) => ({ x: x * cos - y * sin, y: x * sin + y * cos });
 }
 
-/** Fits the points and the boat. Zooming in holds the boat where she is on screen, so she never leaves it. */
+/** Fits the points and the boat. Zooming in draws her towards the middle, so she never leaves the view. */
 export function cameraOn(
   { clear, ...size }: Viewport,
   points: Point[],
@@ -48,8 +48,8 @@ export function cameraOn(
     x: (left + right + (clear.right - clear.left) / fit) / 2,
     y: (top + bottom + (clear.bottom - clear.top) / fit) / 2,
   });
-  const held = boat && zoom > 1 ? boat : middle;
-  const centre = { x: held.x + (middle.x - held.x) / zoom, y: held.y + (middle.y - held.y) / zoom };
+  const goal = boat && zoom > 1 ? boat : middle;
+  const centre = { x: goal.x + (middle.x - goal.x) / zoom ** 2, y: goal.y + (middle.y - goal.y) / zoom ** 2 };
   return { ...size, centre, pointsPerM: fit * zoom, upDeg };
 }
 

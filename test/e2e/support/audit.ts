@@ -48,8 +48,13 @@ function countGreenOrBlue(screenshot) {
 async function wear(page, theme) {
   await page.emulateMedia({ colorScheme: theme === 'dark' ? 'dark' : 'light' });
   await page.evaluate(async (night) => {
+    const frames = async (count) => {
+      for (let frame = 0; frame < count; frame += 1) await new Promise(requestAnimationFrame);
+    };
+    // A page that redraws before the browser has announced the new scheme is never told of it.
+    await frames(2);
     window.trial.app().settings.setState({ night });
-    for (let frame = 0; frame < 6; frame += 1) await new Promise(requestAnimationFrame);
+    await frames(4);
     document.getAnimations().forEach((animation) => animation.cancel());
   }, theme === 'night');
 }
