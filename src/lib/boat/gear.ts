@@ -23,19 +23,20 @@ export const RODE_MARK_RANGES = { distanceM: BERTH_RANGES.rodeM };
 
 const aboard = { id: idSchema, boatId: idSchema };
 
-export const anchorFieldsSchema = z.object({
+export const anchorSchema = z.object({
+  ...aboard,
   name: nameSchema,
   type: z.enum(ANCHOR_TYPES),
   massKg: within(ANCHOR_RANGES.massKg),
   /** The maker's size number, or 0. No figure depends on it. */
   sizeIndex: within(ANCHOR_RANGES.sizeIndex),
 });
-export const anchorSchema = anchorFieldsSchema.extend(aboard);
 export type Anchor = z.infer<typeof anchorSchema>;
 
 /** A part of no length needs no size. The errors are keys for the form to word. */
-export const rodeFieldsSchema = z
+export const rodeSchema = z
   .object({
+    ...aboard,
     name: nameSchema,
     chainM: within(RODE_RANGES.chainM),
     chainMm: within(RODE_RANGES.chainMm).or(z.literal(0)),
@@ -49,13 +50,20 @@ export const rodeFieldsSchema = z
   })
   .refine((rode) => rode.chainM === 0 || rode.chainMm > 0, { path: ['chainMm'], error: 'noSize' })
   .refine((rode) => rode.ropeM === 0 || rode.ropeMm > 0, { path: ['ropeMm'], error: 'noSize' });
-export const rodeSchema = rodeFieldsSchema.safeExtend(aboard);
 export type Rode = z.infer<typeof rodeSchema>;
 
-export const rodeMarkFieldsSchema = z.object({
+export const rodeMarkSchema = z.object({
+  ...aboard,
   label: nameSchema,
   /** From the anchor. */
   distanceM: within(RODE_MARK_RANGES.distanceM),
 });
-export const rodeMarkSchema = rodeMarkFieldsSchema.extend(aboard);
 export type RodeMark = z.infer<typeof rodeMarkSchema>;
+
+/** How many more of each it takes to lay this many anchors. */
+export function gearLacking(gear: { anchors: readonly Anchor[]; rodes: readonly Rode[] }, needed: number) {
+  return {
+    anchors: Math.max(0, needed - gear.anchors.length),
+    rodes: Math.max(0, needed - gear.rodes.length),
+  };
+}

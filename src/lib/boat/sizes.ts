@@ -1,5 +1,11 @@
 import { toStored, type LengthUnit } from '../units/units';
 
+/** Those who use feet also use pounds, cubic feet and inch sizes. */
+export const UNITS_WITH = {
+  m: { mass: 'kg', volume: 'l', gauge: 'mm' },
+  ft: { mass: 'lb', volume: 'ft3', gauge: 'gaugeIn' },
+} as const;
+
 export type RodePart = 'chain' | 'rope';
 
 export interface Size {

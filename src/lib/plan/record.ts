@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { idSchema } from '../boat/boat';
 import { conditionsSchema } from './conditions';
 import type { PlanResult } from './result';
-import type { Pairing } from './rig';
 
 const figure = z.number().nullable();
 
@@ -42,12 +41,5 @@ export function recordOf(result: PlanResult, id: string, createdAt: number): Pla
     payoutsM: result.rigs.map((rig) => rig.payoutM),
     warnings: result.warnings.map((warning) => warning.kind),
     createdAt,
-  });
-}
-
-export function pairingsOf({ anchorIds, rodeIds }: Pick<Plan, 'anchorIds' | 'rodeIds'>): Pairing[] {
-  return anchorIds.flatMap((anchorId, index) => {
-    const rodeId = rodeIds[index];
-    return rodeId ? [{ anchorId, rodeId }] : [];
   });
 }

@@ -1,3 +1,4 @@
+import { gearLacking } from '../boat/gear';
 import { swingOf } from '../fence/fence';
 import { reachesBottom } from '../fence/objections';
 import { SLACK_M } from '../units/units';
@@ -120,8 +121,6 @@ function mooringWarnings({ mode, pennantM }: Conditions): Warning[] {
 }
 
 function missingGear(input: PlanInput): Warning[] {
-  const needed = anchorsNeeded(input.conditions);
-  const anchors = Math.max(0, needed - input.anchors.length);
-  const rodes = Math.max(0, needed - input.rodes.length);
+  const { anchors, rodes } = gearLacking(input, anchorsNeeded(input.conditions));
   return anchors + rodes > 0 ? [{ kind: 'missingGear', anchors, rodes }] : [];
 }

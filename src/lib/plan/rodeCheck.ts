@@ -18,7 +18,7 @@ import type { Warning } from './warnings';
 import { pullN, windForKn, type Working } from './working';
 
 /** Holding falls off as the pull rises past the first angle, and from the second it works the anchor out. */
-const STEEP_DEG = 12;
+export const STEEP_DEG = 12;
 const LIFTING_DEG = 20;
 
 interface RodeFigures {

@@ -5,7 +5,7 @@ import { riseM, runM, solveRising, topSine, type Arc } from './curve';
 import { lengthOfM, wetChainNPerM, type Makeup } from './makeup';
 
 /** Some rode lies on the bottom; all of it is lifted, right to the anchor; or the anchor hangs clear. */
-export type Regime = 'flat' | 'lifted' | 'hanging';
+type Regime = 'flat' | 'lifted' | 'hanging';
 
 export interface Catenary {
   regime: Regime;

@@ -26,8 +26,18 @@ export interface RodeLength {
 
 const STEPS = { ft: 1, m: 1, fathom: 0.5, shot: 0.1 };
 
-function unitOf({ unit, lengthUnit }: RodeScale): RodeLength['unit'] {
+/** The unit that a length is typed and shown in. */
+export function unitOf({ unit, lengthUnit }: RodeScale): RodeLength['unit'] {
   return unit === 'marks' ? lengthUnit : unit;
+}
+
+/** Fathoms and shots are counted in feet. */
+export function systemOf(scale: RodeScale): LengthUnit {
+  return unitOf(scale) === 'm' ? 'm' : 'ft';
+}
+
+export function decimalsOf({ unit }: RodeScale): number {
+  return unit === 'shot' ? 2 : 1;
 }
 
 /** What can be reported as paid out. The slack lets 100 ft and 150 ft make 250 ft. */
@@ -41,7 +51,7 @@ export function rodeLength(lengthM: number, rode: RodeOut, scale: RodeScale): Ro
   const isAt = (otherM: number) => Math.abs(otherM - lengthM) <= SLACK_M;
   return {
     lengthM,
-    amount: Number(inUnit(lengthM, unit).toFixed(unit === 'shot' ? 2 : 1)),
+    amount: Number(inUnit(lengthM, unit).toFixed(decimalsOf(scale))),
     unit,
     mark: scale.marks.find(({ distanceM }) => isAt(distanceM))?.label ?? null,
     all: isAt(lengthOfM(rode)) ? 'rode' : isAt(rode.chainM) ? 'chain' : null,

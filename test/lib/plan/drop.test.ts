@@ -3,7 +3,7 @@ import { swingOf } from '../../../src/lib/fence/fence';
 import { reachesBottom } from '../../../src/lib/fence/objections';
 import { planWithGear } from '../../../src/lib/plan';
 import { reassess, sideViewIn, tackleOf } from '../../../src/lib/plan/drop';
-import { pairingsOf, planSchema, recordOf } from '../../../src/lib/plan/record';
+import { planSchema, recordOf } from '../../../src/lib/plan/record';
 import { boat, input, kinds, plan, rode, twoOfEach } from './locker';
 
 describe('what is really out', () => {
@@ -139,7 +139,8 @@ describe('the stored plan', () => {
       payoutsM: [22, 50],
       warnings: ['shortScope'],
     });
-    const again = reassess(planWithGear(input(record, twoOfEach), pairingsOf(record)), record.payoutsM);
+    const gear = record.anchorIds.map((anchorId, index) => ({ anchorId, rodeId: record.rodeIds[index] }));
+    const again = reassess(planWithGear(input(record, twoOfEach), gear), record.payoutsM);
     expect(again.rigs).toEqual(result.rigs);
   });
 
