@@ -1,23 +1,33 @@
-import type { Control } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { t } from '../../i18n';
 import { BERTH_RANGES } from '../../lib/fence/berth';
 import type { QuickStart } from '../../lib/fence/quickStart';
-import type { Unit } from '../../lib/units/units';
+import type { RodeScale } from '../../lib/rode/lengths';
 import { QuantityField } from '../../ui/QuantityField';
+import { MarkChoice } from '../rode/MarkChoice';
+import { rodeFieldProps } from '../rode/words';
 
 interface Props {
-  control: Control<QuickStart>;
+  form: UseFormReturn<QuickStart>;
   index: 0 | 1;
   /** One of two, so its labels must say which. */
   paired: boolean;
-  unit: Unit;
+  scale: RodeScale;
   onOutTyped?: (outM: number | null) => void;
 }
 
-export function RodeFields({ control, index, paired, unit, onOutTyped }: Props) {
+export function RodeFields({ form: { control, setValue }, index, paired, scale, onOutTyped }: Props) {
   const which = paired ? (['first', 'second'] as const)[index] : 'only';
-  const length = { control, unit, inRow: true, mostDecimals: 1 };
+  const length = { ...rodeFieldProps(scale), control, inRow: true };
+  const outM = useWatch({ control, name: `rodes.${index}.outM` });
+
+  function payOutTo(markM: number) {
+    setValue(`rodes.${index}.outM`, markM, { shouldValidate: true });
+    onOutTyped?.(markM);
+  }
+
   return (
     <>
       <QuantityField
@@ -38,6 +48,11 @@ export function RodeFields({ control, index, paired, unit, onOutTyped }: Props) 
           ropeM > (form.rodes[index].outM ?? Infinity) ? t('arming.ropeTooLong') : undefined
         }
       />
+      {scale.unit === 'marks' && scale.marks.length > 0 && (
+        <View style={{ width: '100%' }}>
+          <MarkChoice marks={scale.marks} lengthM={outM} onChange={payOutTo} />
+        </View>
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 
 import { useUnit } from '../../hooks/useApp';
 import { t } from '../../i18n';
@@ -7,25 +7,25 @@ import { formatScope } from '../../i18n/format';
 import { BERTH_RANGES, type FenceType, type Tackle } from '../../lib/fence/berth';
 import { reachesBottom, shortScope } from '../../lib/fence/objections';
 import type { QuickStart } from '../../lib/fence/quickStart';
-import type { Unit } from '../../lib/units/units';
+import type { RodeScale } from '../../lib/rode/lengths';
 import { Note } from '../../ui/Note';
 import { QuantityField } from '../../ui/QuantityField';
 import { Row } from '../../ui/Row';
 import { RodeFields } from './RodeFields';
 
 interface Props {
-  control: Control<QuickStart>;
+  form: UseFormReturn<QuickStart>;
   type: FenceType;
   /** What the fields come to, once they all make sense. */
   tackle: Tackle | null;
-  rodeUnit: Unit;
+  scale: RodeScale;
   onOutTyped?: (index: 0 | 1, outM: number | null) => void;
   /** Fields that come before the rode's. */
   children?: ReactNode;
 }
 
 /** The lengths that hold the boat, for her way of lying. */
-export function TackleFields({ control, type, tackle, rodeUnit, onOutTyped, children }: Props) {
+export function TackleFields({ form, type, tackle, scale, onOutTyped, children }: Props) {
   const unit = useUnit();
   const scope = tackle && reachesBottom(tackle) ? shortScope(tackle) : null;
   const indexes = ({ circle: [0], corridor: [0, 1], ball: [], ring: [] } as const)[type];
@@ -36,7 +36,7 @@ export function TackleFields({ control, type, tackle, rodeUnit, onOutTyped, chil
         {type === 'ball' && (
           <QuantityField
             inRow
-            control={control}
+            control={form.control}
             name="pennantM"
             label={t('arming.pennant')}
             hint={t('arming.pennantHint')}
@@ -48,10 +48,10 @@ export function TackleFields({ control, type, tackle, rodeUnit, onOutTyped, chil
         {indexes.map((index) => (
           <RodeFields
             key={index}
-            control={control}
+            form={form}
             index={index}
             paired={type === 'corridor'}
-            unit={rodeUnit}
+            scale={scale}
             onOutTyped={(outM) => onOutTyped?.(index, outM)}
           />
         ))}

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { useApp, useUnit } from '../../hooks/useApp';
+import { useBoatFile, useRodeScale } from '../../hooks/useFleet';
 import { t } from '../../i18n';
 import { BERTH_RANGES, fenceTypeOf, MODES } from '../../lib/fence/berth';
 import { swingsToAnchor } from '../../lib/fence/objections';
@@ -14,6 +15,7 @@ import { ArmingButton } from '../arming/ArmingButton';
 import { ArmingCards, ArmingPlot } from '../arming/ArmingCards';
 import { TackleFields } from '../arming/TackleFields';
 import { useArming } from '../arming/useArming';
+import { SavedBoatCard } from '../boats/SavedBoatCard';
 import { UnitChoice } from '../settings/UnitChoice';
 
 const WAYS = [...MODES, 'storm'] as const;
@@ -22,9 +24,8 @@ const WAYS = [...MODES, 'storm'] as const;
 export function QuickStart({ onBack }: { onBack?: () => void }) {
   const { setup } = useApp();
   const unit = useUnit();
-  const { control, setValue, handleSubmit, subscribe } = useForm<Answers>({
-    defaultValues: setup.getState().quickStart,
-  });
+  const form = useForm<Answers>({ defaultValues: setup.getState().quickStart });
+  const { control, setValue, handleSubmit, subscribe } = form;
   const answers = useWatch({ control }) as Answers;
   useEffect(
     () =>
@@ -36,7 +37,11 @@ export function QuickStart({ onBack }: { onBack?: () => void }) {
   );
 
   const type = fenceTypeOf(answers);
-  const tackle = quickTackle(answers, null);
+  const boat = useBoatFile(answers.boatId)?.boat;
+  const scale = useRodeScale(answers.boatId);
+  const tackle = boat
+    ? quickTackle({ ...answers, loaM: boat.loaM }, { id: boat.id, name: boat.name })
+    : quickTackle(answers, null);
   const arming = useArming({ type, tackle, onIncomplete: () => void handleSubmit(() => undefined)() });
   const length = { control, unit, inRow: true, mostDecimals: 1 };
 
@@ -55,6 +60,7 @@ export function QuickStart({ onBack }: { onBack?: () => void }) {
       footer={<ArmingButton arming={arming} />}
       revealEnd={arming.markedAt}
     >
+      <SavedBoatCard boat={boat} onPick={(boatId) => setValue('boatId', boatId)} />
       <Card label={t('arming.lying')}>
         <Choice
           label={t('arming.lying')}
@@ -65,8 +71,10 @@ export function QuickStart({ onBack }: { onBack?: () => void }) {
         />
       </Card>
       <Card>
-        <TackleFields control={control} type={type} tackle={tackle} rodeUnit={unit}>
-          <QuantityField {...length} name="loaM" label={t('watch.start.loa')} range={BERTH_RANGES.loaM} />
+        <TackleFields form={form} type={type} tackle={tackle} scale={scale}>
+          {!boat && (
+            <QuantityField {...length} name="loaM" label={t('watch.start.loa')} range={BERTH_RANGES.loaM} />
+          )}
           {swingsToAnchor(answers) && (
             <QuantityField
               {...length}

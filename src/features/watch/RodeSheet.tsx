@@ -1,6 +1,6 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useUnit } from '../../hooks/useApp';
+import { useBoatFile, useRodeScale } from '../../hooks/useFleet';
 import { t } from '../../i18n';
 import { fenceTypeOf } from '../../lib/fence/berth';
 import { answersOf, quickTackle, type QuickStart } from '../../lib/fence/quickStart';
@@ -9,16 +9,21 @@ import { ChangeSheet, type ChangeProps } from '../arming/ChangeSheet';
 import { TackleFields } from '../arming/TackleFields';
 
 export function RodeSheet({ berth, onChange }: ChangeProps) {
-  const unit = useUnit();
-  const { control, setValue, handleSubmit } = useForm({ defaultValues: answersOf(berth) });
+  const file = useBoatFile(berth.boat?.id);
+  const scale = useRodeScale(berth.boat?.id);
+  const form = useForm({ defaultValues: answersOf(berth) });
+  const { control, setValue, handleSubmit } = form;
   const rodes = quickTackle(useWatch({ control }) as QuickStart, berth.boat)?.rodes;
   const next = { ...berth, rodes: rodes ?? berth.rodes };
   const type = fenceTypeOf(berth);
 
-  /** With rope out, all the chain is out already: whatever is veered or hauled is rope. */
+  /** Past the chain's end it is all rope. Rope already out shows where that is, or else the planned rode does. */
   function followWithRope(index: 0 | 1, outM: number | null) {
-    const was = berth.rodes[index];
-    if (outM && was && was.ropeM > 0) setValue(`rodes.${index}.ropeM`, Math.max(0, outM - was.chainM));
+    const rodeId = file?.plans.find(({ id }) => id === berth.planId)?.rodeIds[index];
+    const mixed = [berth.rodes[index], file?.rodes.find(({ id }) => id === rodeId)].find(
+      (rode) => rode?.ropeM,
+    );
+    if (outM && mixed) setValue(`rodes.${index}.ropeM`, Math.max(0, outM - mixed.chainM));
   }
 
   return (
@@ -29,13 +34,7 @@ export function RodeSheet({ berth, onChange }: ChangeProps) {
       onConfirm={() => void handleSubmit(() => onChange(next))()}
     >
       <Card>
-        <TackleFields
-          control={control}
-          type={type}
-          tackle={next}
-          rodeUnit={unit}
-          onOutTyped={followWithRope}
-        />
+        <TackleFields form={form} type={type} tackle={next} scale={scale} onOutTyped={followWithRope} />
       </Card>
     </ChangeSheet>
   );

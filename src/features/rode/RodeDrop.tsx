@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useApp } from '../../hooks/useApp';
+import { useFrame } from '../../hooks/useFrame';
+import { t } from '../../i18n';
+import { scaleOf } from '../../lib/plan/input';
+import type { BoatFile } from '../../store/boatFile';
+import { space } from '../../theme/tokens';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Choice } from '../../ui/Choice';
+import { EmptyState } from '../../ui/EmptyState';
+import { Scroller } from '../../ui/Page';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { ArmingButton } from '../arming/ArmingButton';
+import { ArmingCards, ArmingPlot } from '../arming/ArmingCards';
+import { gearName, placeOf } from '../plan/words';
+import { DropFigures } from './DropFigures';
+import { PayoutCard } from './PayoutCard';
+import { SideViewCard } from './SideViewCard';
+import { useDrop } from './useDrop';
+
+interface Props {
+  file: BoatFile;
+  onBack: () => void;
+  onArmed: () => void;
+}
+
+export function RodeDrop({ file, onBack, onArmed }: Props) {
+  const { fleet } = useApp();
+  const { wide, short } = useFrame();
+  const { plan, dropped, refusals, canArm, arming } = useDrop(file, onArmed);
+  const [picked, setPicked] = useState(0);
+  const { rigs } = plan;
+  const title = t(arming.type === 'ball' ? 'rode.mooring' : 'rode.title');
+
+  if (!canArm) {
+    return (
+      <Screen
+        title={title}
+        onBack={onBack}
+        footer={<Button label={t('rode.noPlan.back')} onPress={onBack} />}
+      >
+        <EmptyState icon="ruler" title={t('rode.noPlan.title')} text={t('rode.noPlan.text')} />
+      </Screen>
+    );
+  }
+
+  const drawn = picked < rigs.length ? picked : 0;
+  const planned = rigs[drawn];
+  const sideView = planned && (
+    <SideViewCard plan={plan} planned={planned} dropped={dropped.rigs[drawn]}>
+      {rigs.length > 1 && (
+        <View style={styles.which}>
+          <Choice
+            label={t('rode.drawn')}
+            options={[0, 1]}
+            value={drawn}
+            onChange={setPicked}
+            nameOf={(index) => t(`plan.answer.${placeOf(index, 2)}`)}
+          />
+        </View>
+      )}
+    </SideViewCard>
+  );
+  // The choice of where to mark is far down the page, and a circle centred on the boat is the classic false alarm.
+  const footer = (
+    <>
+      {arming.toMark && arming.marking.method === 'here' && planned && !short && (
+        <Text kind="caption" style={styles.where}>
+          {t('rode.marksHere')}
+        </Text>
+      )}
+      <ArmingButton arming={arming} />
+    </>
+  );
+  const aside = (
+    <Scroller contentContainerStyle={styles.aside}>
+      {sideView}
+      <Card flush style={styles.plot}>
+        <ArmingPlot arming={arming} />
+      </Card>
+    </Scroller>
+  );
+
+  return (
+    <Screen
+      title={title}
+      subtitle={planned && rigs.length === 1 ? gearName(planned) : file.boat.name}
+      onBack={onBack}
+      aside={aside}
+      footer={footer}
+      revealEnd={arming.markedAt}
+    >
+      {!wide && sideView}
+      {rigs.map((rig, index) => (
+        <PayoutCard
+          key={rig.rodeId}
+          rig={rig}
+          place={placeOf(index, rigs.length)}
+          scale={scaleOf(plan.input)}
+          reportedM={file.paidOutM[rig.rodeId]}
+          refusals={refusals}
+          onReport={(lengthM) => {
+            setPicked(index);
+            fleet.report(file.boat.id, rig.rodeId, lengthM);
+          }}
+        />
+      ))}
+      <DropFigures dropped={dropped} preview={arming.preview} />
+      <ArmingCards arming={arming} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  aside: { gap: space.sm, padding: space.md },
+  plot: { flexGrow: 1 },
+  where: { textAlign: 'center' },
+  which: { paddingBottom: space.md },
+});
