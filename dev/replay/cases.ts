@@ -26,8 +26,9 @@ export const caseSchema = z
       )
       .default([]),
     endS: z.number().default(0),
+    // Strict, so that a misspelt expectation cannot pass by being ignored.
     expect: z
-      .object({
+      .strictObject({
         first: z.partialRecord(z.enum(STATUSES), pair.nullable()),
         siren: z.array(z.tuple([z.number(), z.boolean()])),
         chimes: z.array(z.number()),

@@ -69,6 +69,7 @@ export async function replay(testCase: Case, rows: TrackRow[]): Promise<Replayed
   ].sort((a, b) => a.t - b.t);
 
   const endS = Math.max(testCase.endS, agenda.at(-1)?.t ?? 0);
+  if (rows.length === 0 && endS === 0) throw new Error('The track has no rows.');
   if (endS > LONGEST_S)
     throw new Error(`It runs to ${endS} s. Times are seconds from arming, up to 31 days.`);
   let tickS = 1;

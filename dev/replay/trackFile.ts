@@ -11,6 +11,7 @@ export interface TrackRow {
 
 const COLUMNS = ['t_s', 'lat', 'lon', 'accuracy_m'];
 const NUMBER = /^[+-]?(nan|inf(inity)?|(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?)$/i;
+const MAY_BE_THOUSANDS = /^[+-]?[1-9]\d{0,2}([.,])\d{3}$/;
 
 /** Reads a CSV track. It throws an error that names the line and the value it cannot read. */
 export function readTrack(text: string): TrackRow[] {
@@ -25,6 +26,10 @@ export function readTrack(text: string): TrackRow[] {
   const body = Papa.parse<string[]>(lines.slice(headerAt + 1).join('\n'), {
     delimiter: header.meta.delimiter,
   });
+  // No position reaches a thousand, so a mark in one is the file's decimal mark.
+  const positions = body.data.flatMap((cells) => [cells[names.indexOf('lat')], cells[names.indexOf('lon')]]);
+  const decimalMark = positions.some((cell) => cell?.includes(',')) ? ',' : '.';
+
   return body.data.flatMap((cells, index) => {
     if (cells.join('').trim() === '') return [];
     const line = headerAt + index + 2;
@@ -32,6 +37,12 @@ export function readTrack(text: string): TrackRow[] {
       throw new Error(`Line ${line} has more cells than the header.`);
     const cell = (name: string) => cells[names.indexOf(name)]?.trim().replace('−', '-') ?? '';
     const number = (name: string) => {
+      const mark = MAY_BE_THOUSANDS.exec(cell(name))?.[1];
+      if (mark && mark !== decimalMark) {
+        throw new Error(
+          `Line ${line}: ${name} is "${cell(name)}". Use "${decimalMark}" for decimals, and no thousands separator.`,
+        );
+      }
       if (NUMBER.test(cell(name))) return Number(cell(name).replace(',', '.'));
       throw new Error(`Line ${line}: ${name} is "${cell(name).slice(0, 30)}", which is not a number.`);
     };
