@@ -58,7 +58,7 @@ export function createOracle(world, tally) {
     for (const [name, sinceS, limitS, met, heldServes] of promises) {
       const overS = second - Math.max(sinceS, lastS.lostTime) - limitS;
       if (overS <= 0) continue;
-      const possible = ways.live(sinceS) || (heldServes && ways.held);
+      const possible = ways.live || (heldServes && ways.held);
       if (overS === 1) tally[met ? name : 'excused'] += 1;
       if (!met && possible) return `${name} since ${sinceS} s, in silence`;
     }

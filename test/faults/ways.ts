@@ -2,6 +2,8 @@
 export const RETRY_S = 7;
 /** Time to give up on a store that does not answer at launch. */
 const LAUNCH_S = 20;
+/** The app is not told that a notice was denied, so the way reopens with its next repeat. */
+const REPEAT_S = 30;
 /** How far ahead the stopped-app notice is left. */
 const HELD_S = 91;
 
@@ -34,13 +36,11 @@ export function createWays(world) {
     if (upsetAtS >= second) heldSinceS = Infinity;
     else if (isInReach(upsetAtS) && !failedSinceLaunch('reads')) heldSinceS = Math.min(heldSinceS, second);
 
-    const speaker = isInReach(failedAtS.sound);
     return {
       clockLostTime,
       setBack,
       held: second - heldSinceS > HELD_S,
-      /** A notice posted while notifications are denied is dropped without a word to the app. */
-      live: (troubleSinceS) => speaker || (isInReach(failedAtS.notices) && deniedAtS < troubleSinceS),
+      live: isInReach(failedAtS.sound) || isInReach(Math.max(failedAtS.notices, deniedAtS + REPEAT_S)),
     };
   };
 }

@@ -53,6 +53,15 @@ test.each(['clock.everySecond', 'pulse.onTick', 'notices.onMute', 'settings.onRe
   },
 );
 
+test('while the chime will not play its notice repeats, in case the first was denied', async () => {
+  const app = await atAnchor({}, { broken: { 'sound.chime': rejects } });
+  app.handset.setFacts({ notifications: false });
+  await app.pass(60);
+  app.handset.setFacts({ notifications: true });
+  await app.pass(30);
+  expect(app.showing()).toMatchObject([{ title: 'NO GPS', tone: 'chime' }]);
+});
+
 test('a receiver that cannot be listened to is GPS silence', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   const app = await atAnchor({}, { broken: { 'location.onFixes': throws } });

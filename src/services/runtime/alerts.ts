@@ -1,15 +1,21 @@
 import type { Phone, Stop } from '../ports';
 import type { Heartbeat } from './heartbeat';
 import { attempt, RETRY_MS, type Outputs } from './outputs';
-import { createSignal, createSwitch } from './signal';
+import { createSignal, createSwitch, isolated } from './signal';
+
+/** A notice's sound lasts under 30 s, and may be the only way left to make a noise. */
+export const REPEAT_MS = 30_000;
 
 export interface Alerts {
   /** Sound and vibration run until every holder has let go, so silencing a crew alert never mutes a drag. */
   holdSiren: () => Stop;
   /** Tried once. */
   chime: () => void;
-  /** A chime that is tried until it plays. Stop it when its cause has passed, since a late one would mislead. */
-  warn: () => Stop;
+  /**
+   * A chime and its notice, both repeated until the chime has played: a notice can be dropped without a word.
+   * Stop it when its cause has passed, since a late chime would mislead.
+   */
+  warn: (postNotice: (now: number) => void) => Stop;
 }
 
 export function createAlerts(
@@ -33,16 +39,19 @@ export function createAlerts(
 
   const play = () => attempt(() => sound.chime(chimeVolume()));
 
-  function warn(): Stop {
-    let triedAt = 0;
-    const stop = heartbeat((now) => {
-      if (Math.abs(now - triedAt) >= RETRY_MS) tryToPlay();
-    });
-    function tryToPlay() {
-      triedAt = clock.now();
+  function warn(postNotice: (now: number) => void): Stop {
+    let triedAt = -Infinity;
+    let postedAt = -Infinity;
+    const stop = heartbeat(tryAgain);
+    function tryAgain(now: number) {
+      if (Math.abs(now - triedAt) < RETRY_MS) return;
+      triedAt = now;
       play().then(stop, () => undefined);
+      if (now >= postedAt && now - postedAt < REPEAT_MS) return;
+      postedAt = now;
+      isolated(() => postNotice(now));
     }
-    tryToPlay();
+    tryAgain(clock.now());
     return stop;
   }
 

@@ -5,11 +5,10 @@ import { ringingCauses } from '../../lib/watch/status';
 import type { Cause, Watch } from '../../lib/watch/watch';
 import type { Stop } from '../ports';
 import type { Runtime } from '../runtime';
+import { REPEAT_MS } from '../runtime/alerts';
 import { createSwitch } from '../runtime/signal';
 
 export const SIREN_NOTICE = 'watch.siren';
-/** A notice's sound lasts under 30 s, and may be the only way left to make a noise. */
-const REPEAT_MS = 30_000;
 
 function stillWarns(watch: Watch, cause: Cause): boolean {
   if (cause === 'noGps') return watch.gpsLost;
@@ -29,6 +28,15 @@ export function createAnnouncer({ alerts, noticeSlot, preferences }: Runtime) {
     return { title: t(`alarm.${tone}.${cause}`), body, tone, at: null, mutable: tone === 'siren' };
   }
 
+  function chime(cause: Cause, watch: Watch) {
+    chimes.get(cause)?.();
+    const stop = alerts.warn((now) => {
+      chimedFor = cause;
+      chimeNotice(`${cause} ${now}`, () => content('chime', cause, watch));
+    });
+    chimes.set(cause, stop);
+  }
+
   return (watch: Watch | null, entries: LogEntry[]) => {
     const [worst] = watch ? ringingCauses(watch) : [];
     setSiren(worst !== undefined);
@@ -37,13 +45,7 @@ export function createAnnouncer({ alerts, noticeSlot, preferences }: Runtime) {
       sirenNotice(`${worst} ${round}`, () => content('siren', worst, watch));
     } else sirenNotice(null);
 
-    for (const entry of entries) {
-      if (!watch || entry.kind !== 'chime') continue;
-      chimedFor = entry.cause;
-      chimes.get(entry.cause)?.();
-      chimes.set(entry.cause, alerts.warn());
-      chimeNotice(`${entry.cause} ${entry.at}`, () => content('chime', entry.cause, watch));
-    }
+    for (const entry of entries) if (watch && entry.kind === 'chime') chime(entry.cause, watch);
     for (const [cause, stop] of chimes) if (!watch || !stillWarns(watch, cause)) stop();
     if (!watch || !chimedFor || !stillWarns(watch, chimedFor)) chimeNotice(null);
   };

@@ -141,7 +141,6 @@ export function createWatchRunner(runtime: Runtime): WatchRunner {
     }
     // Held notices are left to fall due: they are all that remains of a watch that the store never took.
     lostWatch.announce(lostWatch.isLost());
-    gps.restart();
   }
 
   async function restoreHistory() {
