@@ -83,3 +83,12 @@ test('speed does not disarm', async () => {
   for (let rangeM = 50; rangeM < 900; rangeM += 15) await app.pass(5, rangeM);
   expect([app.status(), app.system().siren]).toEqual(['DRAGGING', true]);
 });
+
+test('on a locked phone with no fixes, the pulse alone brings the siren', async () => {
+  const app = await atAnchor();
+  app.handset.system.setState({ locked: true });
+  await app.pass(300);
+  expect(app.system().siren).toBe(false);
+  app.handset.pulse();
+  expect(app.system().siren).toBe(true);
+});

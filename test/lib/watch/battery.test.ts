@@ -41,3 +41,7 @@ test('charging ends the cause, and a charger that falls out brings the warning b
 test('a muted drag does not silence it', () => {
   expect(dragging().mute(16).battery(17, 0.05).ringing()).toEqual(['battery']);
 });
+
+test('Mute ends its alarm, with no time set to ring again', () => {
+  expect(watching().battery(1, 0.1).mute(2).state()).toBe('armed');
+});
