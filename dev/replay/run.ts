@@ -74,10 +74,10 @@ export async function replay(testCase: Case, rows: TrackRow[]): Promise<Replayed
     throw new Error(`It runs to ${endS} s. Times are seconds from arming, up to 31 days.`);
   let tickS = 1;
   for (const { t, what } of agenda) {
-    for (; tickS < t; tickS += 1) await happen(tickS, handset.tick);
+    for (; tickS < t; tickS += 1) await happen(tickS, () => handset.tick());
     await happen(t, what);
   }
-  for (; tickS <= endS; tickS += 1) await happen(tickS, handset.tick);
+  for (; tickS <= endS; tickS += 1) await happen(tickS, () => handset.tick());
 
   return { name: testCase.name, fenceM: Math.round(fenceM() * 1000) / 1000, events };
 }
