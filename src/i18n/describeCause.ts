@@ -9,18 +9,20 @@ import { formatClock, formatDistance, formatPercent } from './format';
 export function describeCause(cause: Cause, watch: Watch, unit: LengthUnit): string {
   const alarm = watch.alarms[cause];
   const isNewWarning = (cause === 'drag' && watch.beyond) || (cause === 'noGps' && watch.gpsLost);
-  if (alarm && alarm.passedAt !== null && !isNewWarning) {
+  if (cause !== 'battery' && alarm && alarm.passedAt !== null && !isNewWarning) {
     return t(`alarm.passed.${cause}`, { time: formatClock(alarm.passedAt) });
   }
 
   switch (cause) {
-    case 'drag':
+    case 'drag': {
       if (!watch.fix || (alarm?.passedAt === null && watch.outsideCount < DRAG_COUNT)) {
         return t('alarm.probablyOutside');
       }
-      return t('alarm.outsideBy', {
-        distance: formatDistance(Math.max(0, -seaRoomM(fenceOf(watch.berth), watch.fix)), unit),
-      });
+      const outsideM = -seaRoomM(fenceOf(watch.berth), watch.fix);
+      return outsideM > 0
+        ? t('alarm.outsideBy', { distance: formatDistance(outsideM, unit) })
+        : t('alarm.insideNewFence');
+    }
     case 'swing':
       return t('alarm.inSector');
     case 'noGps':

@@ -98,6 +98,8 @@ test('the battery chimes at 20 % and rings at 10 %, and the word stays SAFE', as
   await app.panel('Battery 10 %');
   await app.expectSiren(true);
   await expect(app.status).toHaveText('SAFE');
+  await app.panel('On charge');
+  await app.expectSiren(false);
 });
 
 test('a full store is shown, and the alarm still sounds', async ({ app }) => {

@@ -21,7 +21,7 @@ test.each([
   ['noGps', `GPS back since ${clock(400)}`, () => watching().tick(300).fix(400)],
   ['noGps', `No fix since ${clock(400)}`, () => watching().tick(300).fix(400).tick(500)],
   ['battery', 'Battery at 9 %. Plug the phone in.', () => watching().battery(1, 0.09)],
-  ['battery', `Charging since ${clock(70)}`, () => watching().battery(1, 0.09).battery(70, 0.09, true)],
+  ['drag', 'Inside the new fence. Waiting for a fix.', () => dragging().edit(16, 'fence', { trimM: 40 })],
 ])('%s: %s', (cause, words, night) => {
   expect(plain(describeCause(cause, night().watch, 'ft'))).toBe(plain(words));
 });

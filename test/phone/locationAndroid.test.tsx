@@ -85,3 +85,15 @@ test('a refused service is reported, leaves fixes coming, and can be asked for a
   await location.setMode('background');
   expect(ensureBackgroundSessionStarted).toHaveBeenCalledTimes(2);
 });
+
+test('a start that never answers does not block the next try for good', async () => {
+  stall(ensureBackgroundSessionStarted);
+  location.setMode('background');
+  await settle();
+  const later = Date.now() + 20_000;
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(later);
+  await location.setMode('background');
+  clock.mockRestore();
+  expect(ensureBackgroundSessionStarted).toHaveBeenCalledTimes(2);
+  expect(watchers.size).toBe(1);
+});

@@ -59,3 +59,17 @@ test('a relaunch that finds no watch, because the store never took it, lets the 
   expect(app.view().watch).toBeNull();
   expect((await deliveries(app, STOPPED))[0]).toBe(80);
 });
+
+test('a skipper who sleeps through the first notices is called again for an hour', async () => {
+  const app = await atAnchor();
+  app.handset.kill();
+  await app.pass(3600);
+  expect((await deliveries(app, STOPPED)).slice(6)).toEqual([-2410, -1810, -1210, -610, -10, 590]);
+});
+
+test('a siren that dies with the app is taken up by the system within 20 s', async () => {
+  const app = await atAnchor();
+  await app.pass(60, 70);
+  app.handset.kill();
+  expect(await deliveries(app, 'Alarm cut off')).toEqual([20]);
+});

@@ -10,9 +10,9 @@ export const alarm = {
     drag: 'Back inside since %{time}',
     swing: 'Clear of the sector since %{time}',
     noGps: 'GPS back since %{time}',
-    battery: 'Charging since %{time}',
   },
   outsideBy: '%{distance} outside the fence',
+  insideNewFence: 'Inside the new fence. Waiting for a fix.',
   probablyOutside: 'Probably outside, GPS poor',
   inSector: 'She is in the water to keep out of',
   vague: 'GPS too vague to judge by: ±%{accuracy}',
@@ -24,6 +24,10 @@ export const alarm = {
     stopped: {
       title: 'Anchor watch has stopped',
       body: 'Nothing is watching the boat. Open Rodestead to carry on.',
+    },
+    cutOff: {
+      title: 'Alarm cut off',
+      body: 'The siren was ringing when the app stopped. Check the boat now.',
     },
     noGps: { title: 'NO GPS', body: 'No fix for over a minute. The watch cannot see the boat.' },
     blind: { title: 'NO GPS for 5 minutes', body: 'The watch cannot see the boat. Check where she is.' },

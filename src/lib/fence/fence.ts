@@ -4,7 +4,7 @@ import { fenceTypeOf, type Berth, type FenceType, type Mark, type Sector, type T
 import { swingRadiusM } from './swing';
 
 /** A boat tied to a quay or the shore hardly moves, and GPS cannot judge much less than this. */
-export const RING_M = 10;
+const RING_M = 10;
 /** A phone that claims 3 m still wanders this far in a night. */
 const LEAST_MARGIN_M = 10;
 

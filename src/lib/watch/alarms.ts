@@ -1,5 +1,6 @@
 import {
   BATTERY_PERCENTS,
+  BATTERY_WOBBLE_PERCENT,
   BEYOND_SIREN_MS,
   DRAG_COUNT,
   MUTE_MS,
@@ -21,7 +22,7 @@ function forget({ watch }: Turn, cause: Cause): void {
   watch.alarms = others;
 }
 
-/** Brings one cause's siren in line with whether the cause holds. Only Mute ever stops a siren. */
+/** Brings one cause's siren in line with whether the cause holds. A siren outlasts its cause, until Mute. */
 function follow(turn: Turn, cause: Cause, holds: boolean): void {
   const { watch, now } = turn;
   const alarm = watch.alarms[cause];
@@ -30,8 +31,10 @@ function follow(turn: Turn, cause: Cause, holds: boolean): void {
     return;
   }
 
-  if (holds) alarm.passedAt = null;
-  else if (alarm.passedAt === null) {
+  if (holds) {
+    if (alarm.passedAt !== null && alarm.mutedUntil === null) report(turn, 'siren', cause);
+    alarm.passedAt = null;
+  } else if (alarm.passedAt === null) {
     alarm.passedAt = now;
     // GPS coming back is reported whether or not it had come to a siren.
     if (cause !== 'noGps') report(turn, 'passed', cause);
@@ -80,12 +83,18 @@ export function takeBattery(turn: Turn, battery: Battery): void {
   const { watch } = turn;
   watch.battery = battery;
   if (battery.charging) {
+    // Unlike a drag, this leaves nothing behind to look at, so its siren need not be heard.
+    if (watch.alarms.battery) report(turn, 'passed', 'battery');
+    forget(turn, 'battery');
     watch.batteryWarnings = 0;
-    follow(turn, 'battery', false);
     return;
   }
   // Phones report single-precision levels: 20 % arrives as 0.20000000298.
-  const due = BATTERY_PERCENTS.filter((percent) => Math.round(battery.level * 100) <= percent).length;
+  const percent = Math.round(battery.level * 100);
+  const dueAt = (left: number) => BATTERY_PERCENTS.filter((level) => left <= level).length;
+  // It may have been charged while the app was not running.
+  watch.batteryWarnings = Math.min(watch.batteryWarnings, dueAt(percent - BATTERY_WOBBLE_PERCENT));
+  const due = dueAt(percent);
   if (due <= watch.batteryWarnings) return;
   watch.batteryWarnings = due;
   if (due === 1) report(turn, 'chime', 'battery');

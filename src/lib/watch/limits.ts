@@ -12,3 +12,5 @@ export const SETTLED_INSIDE_MS = 30_000;
 export const GAP_MS = 60_000;
 /** The first level chimes and the others ring. */
 export const BATTERY_PERCENTS = [20, 10, 5];
+/** A gauge creeps back up by this much when the load drops, with no charger. */
+export const BATTERY_WOBBLE_PERCENT = 3;

@@ -8,7 +8,7 @@ const DEAD_PULSE_MS = 3_000;
 /** Calls the listener once a second, by whichever of timer, pulse and GPS the phone still allows. */
 export type Heartbeat = (listener: (now: number) => void) => Stop;
 
-export function createHeartbeat({ clock, pulse, location }: Phone, outputs: Outputs): Heartbeat {
+export function createHeartbeat({ clock, pulse, location, settings }: Phone, outputs: Outputs): Heartbeat {
   const pulsing = outputs.open('pulse', pulse.setOn);
   let second = NaN;
   let pulsedAt = 0;
@@ -35,6 +35,7 @@ export function createHeartbeat({ clock, pulse, location }: Phone, outputs: Outp
         () => clock.everySecond(beat),
         () => pulse.onTick(onPulse),
         () => location.onFixes(beat),
+        () => settings.onReturn(beat),
       ].map(listening);
       return () => {
         pulsing.set(false);

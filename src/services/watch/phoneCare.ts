@@ -8,7 +8,7 @@ import { failingIn } from '../runtime/readiness';
 const RECHECK_MS = 60_000;
 
 /** True when a locked phone cannot be relied on to keep the watch. */
-export function runsOnlyWhileOpen({ readiness, outputs }: Runtime): boolean {
+function runsOnlyWhileOpen({ readiness, outputs }: Runtime): boolean {
   return !readiness.condition.getState().facts?.alwaysOn || outputs.faults.getState().includes('location');
 }
 

@@ -81,3 +81,12 @@ test('losing GPS neither ends nor hides a drag', () => {
   const night = dragging().tick(400);
   expect([night.status(), night.ringing()]).toEqual(['DRAGGING', ['drag', 'noGps']]);
 });
+
+test('going out again under a siren that nobody has heard is logged as a new drag', () => {
+  expect(dragging().fix(20, 30).fixes(25, 40, 70).story().slice(2)).toEqual([
+    '20 passed drag',
+    '25 chime drag',
+    '35 siren drag',
+  ]);
+  expect(dragging().mute(16).fix(20, 30).fixes(25, 40, 70).story()).not.toContain('35 siren drag');
+});

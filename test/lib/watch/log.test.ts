@@ -26,3 +26,9 @@ test.each([
 ])('%j is read back whole', (entry) => {
   expect(logEntrySchema.parse({ at: 1, ...entry })).toEqual({ at: 1, ...entry });
 });
+
+test('a run of presses on Fence − or + is one entry', () => {
+  const edit = (at, what = 'fence') => ({ at, kind: 'edited', edit: what, fenceM: 50 });
+  const entries = [edit(0), edit(1000), edit(11_000), edit(12_000, 'mark'), edit(13_000)];
+  expect(logged([], entries).map(({ at }) => at)).toEqual([1000, 11_000, 12_000, 13_000]);
+});

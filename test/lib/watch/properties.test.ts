@@ -70,11 +70,12 @@ test('never three fixes clearly outside, with none inside between, without a sir
   expect(Math.min(tried.ringing, tried.muted)).toBeGreaterThan(200);
 });
 
-test('nothing but Mute stops a siren', () => {
+test('nothing but Mute stops a siren, save a charger the battery’s', () => {
   onAnyNight((turns) => {
     for (const { before, event, watch } of turns) {
       const stopped = ringingCauses(before).filter((cause) => !ringingCauses(watch).includes(cause));
-      if (stopped.length > 0) expect(event.type).toBe('mute');
+      if (event.type !== 'mute')
+        expect(event.battery?.charging ? ['battery'] : []).toEqual(expect.arrayContaining(stopped));
     }
   });
 });
