@@ -19,10 +19,10 @@ export function useBoatFile(boatId: string | null | undefined): BoatFile | undef
 }
 
 /** The boat that Plan is for: the one last picked, or any other once she is deleted. */
-export function usePlannedFile(): BoatFile | undefined {
+export function usePlannedBoat(): Boat | undefined {
   const { files, planning } = useApp().fleet;
   const boatId = useLive(planning, (state) => state.boatId);
-  return useLive(files, (all) => all[boatId ?? ''] ?? Object.values(all)[0]);
+  return useLive(files, (all) => (all[boatId ?? ''] ?? Object.values(all)[0])?.boat);
 }
 
 /** How a boat counts her rode. With no saved boat it is the unit in Settings. */

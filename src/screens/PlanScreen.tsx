@@ -1,30 +1,22 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useCallback } from 'react';
 
 import { Planner } from '../features/plan/Planner';
-import { usePlannedFile } from '../hooks/useFleet';
+import { usePlannedBoat } from '../hooks/useFleet';
 import { t } from '../i18n';
 import type { PlanRoutes } from '../navigation/routes/planning';
-import type { GearKind } from '../store/boatFile';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 
 export function PlanScreen({ navigation }: NativeStackScreenProps<PlanRoutes, 'Planner'>) {
-  const file = usePlannedFile();
-  const addGear = useCallback(
-    (boatId: string, kind: GearKind) => navigation.navigate('GearEditor', { boatId, kind }),
-    [navigation],
-  );
-
-  if (file) {
-    const boatId = file.boat.id;
+  const boat = usePlannedBoat();
+  if (boat) {
     return (
       <Planner
-        key={boatId}
-        file={file}
-        onAddGear={addGear}
-        onSet={() => navigation.navigate('RodeDrop', { boatId })}
+        key={boat.id}
+        boat={boat}
+        onAddGear={(kind) => navigation.navigate('GearEditor', { boatId: boat.id, kind })}
+        onSet={() => navigation.navigate('RodeDrop', { boatId: boat.id })}
       />
     );
   }

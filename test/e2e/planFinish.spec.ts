@@ -1,6 +1,6 @@
-import { test } from './support/app';
+import { expect, test } from './support/app';
 import { audit } from './support/audit';
-import { add, planSample } from './support/planning';
+import { add, answerOf, planSample } from './support/planning';
 
 const LONG = 'Wandering Albatross of Llanfairpwllgwyngyllgogerychwyrndrobw';
 
@@ -43,13 +43,17 @@ test('finish: the plan', async ({ app }) => {
   await planSample(app);
   await audit(app, 'plan');
   await app.tap(/Details$/);
+  await expect(app.text('Holding margin')).toBeInViewport();
+  await app.tap(/^Kedge on Stern warp/);
+  await app.button(/^How it is worked out/).scrollIntoViewIfNeeded();
+  await expect(answerOf(app)).toBeInViewport({ ratio: 1 });
   await audit(app, 'plan-details');
   await app.tap(/^How it is worked out/);
   await audit(app, 'plan-working');
   await app.tap('Close');
   await app.choose('Weed');
   await app.screen.getByRole('switch', { name: 'Storm mode' }).click();
-  await app.tap(/Details$/);
+  await app.tap(/3 warnings$/);
   await audit(app, 'plan-storm');
   await app.choose('Mooring ball');
   await app.type({ Pennant: '6' });

@@ -16,6 +16,7 @@ import { Row } from '../../ui/Row';
 import { nextToAdd } from '../boats/AddGearButton';
 import { dotted } from '../boats/words';
 import { formatRode, rodeFigure } from '../rode/words';
+import { usePlanned } from './PlanContext';
 import { Readout } from './Readout';
 import { VerdictStrip } from './VerdictStrip';
 import { describeWarning } from './warningWords';
@@ -63,14 +64,9 @@ function readoutsOf(file: BoatFile, plan: PlanResult) {
   return [{ label, value, beside: unit, under: t('plan.answer.ballSum') }];
 }
 
-interface Props {
-  file: BoatFile;
-  plan: PlanResult;
-  onDetails?: () => void;
-}
-
 /** It keeps its shape with no plan too, so that the fields under it stay still while a figure is retyped. */
-export function AnswerCard({ file, plan, onDetails }: Props) {
+export function AnswerCard({ onDetails }: { onDetails?: () => void }) {
+  const { file, plan } = usePlanned();
   const { short, wide } = useFrame();
   const isTight = short && !wide;
   const isSqueezed = useKeyboardShown() && !wide;

@@ -1,12 +1,10 @@
-import { memo } from 'react';
-
 import { useApp, useOpenSheet } from '../../hooks/useApp';
 import { useLive } from '../../hooks/useLive';
 import { t } from '../../i18n';
 import { Button } from '../../ui/Button';
 import { BoatPicker } from '../boats/BoatPicker';
 
-export const ChangeBoatButton = memo(function ChangeBoatButton({ boatId }: { boatId: string }) {
+export function ChangeBoatButton({ boatId }: { boatId: string }) {
   const { files, planning } = useApp().fleet;
   const openSheet = useOpenSheet();
   const hasOthers = useLive(files, (all) => Object.keys(all).length > 1);
@@ -19,4 +17,4 @@ export const ChangeBoatButton = memo(function ChangeBoatButton({ boatId }: { boa
   return (
     hasOthers && <Button small kind="plain" label={t('plan.changeBoat')} onPress={() => void change()} />
   );
-});
+}

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { useApp } from '../../hooks/useApp';
 import { t } from '../../i18n';
 import { formatNumber } from '../../i18n/format';
@@ -12,7 +10,7 @@ import { Row } from '../../ui/Row';
 import { ChoiceEntry, NumberEntry, useEntry, type Wanted } from './EntryFields';
 import { ForecastButton } from './ForecastButton';
 
-export const ConditionCards = memo(function ConditionCards({ boat, wanted }: { boat: Boat; wanted: Wanted }) {
+export function ConditionCards({ boat, wanted }: { boat: Boat; wanted: Wanted }) {
   const { wind } = useApp().services;
   const boatId = boat.id;
   const isBall = useEntry(boatId, 'mode').value === 'ball';
@@ -71,4 +69,4 @@ export const ConditionCards = memo(function ConditionCards({ boat, wanted }: { b
       )}
     </>
   );
-});
+}

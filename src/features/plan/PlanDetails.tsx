@@ -1,10 +1,9 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 
 import { useOpenSheet } from '../../hooks/useApp';
 import { t } from '../../i18n';
 import { anchorsNeeded } from '../../lib/plan/conditions';
 import { scaleOf } from '../../lib/plan/input';
-import type { PlanResult } from '../../lib/plan/result';
 import type { GearKind } from '../../store/boatFile';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
@@ -13,17 +12,15 @@ import { AdviceCard } from './AdviceCard';
 import { Alternatives } from './Alternatives';
 import { FigureTiles } from './FigureTiles';
 import { MarginCard } from './MarginCard';
+import { usePlanned, type Planned } from './PlanContext';
 import { Warnings } from './Warnings';
 import { WorkingSheet } from './WorkingSheet';
 
 interface Props {
-  plan: PlanResult;
-  isOwnChoice: boolean;
   onAddGear: (kind: GearKind) => void;
 }
 
-/** All that stands behind the answer, the worst news first. */
-export const PlanDetails = memo(function PlanDetails({ plan, isOwnChoice, onAddGear }: Props) {
+const Details = memo(function Details({ file, plan, onAddGear }: Props & Planned) {
   const openSheet = useOpenSheet();
   const { input, working, warnings, rigs } = plan;
   if (!working) return null;
@@ -38,7 +35,7 @@ export const PlanDetails = memo(function PlanDetails({ plan, isOwnChoice, onAddG
       <MarginCard plan={plan} />
       <FigureTiles plan={plan} />
       <AdviceCard plan={plan} />
-      {rigs.length > 0 && <Alternatives plan={plan} isOwnChoice={isOwnChoice} />}
+      {rigs.length > 0 && <Alternatives plan={plan} isOwnChoice={file.chosen.length > 0} />}
       <Card flush>
         <ListRow
           icon="calculator-variant-outline"
@@ -50,3 +47,8 @@ export const PlanDetails = memo(function PlanDetails({ plan, isOwnChoice, onAddG
     </>
   );
 });
+
+/** All that stands behind the answer, the worst news first. It is drawn just after, so typing never waits for it. */
+export function PlanDetails({ onAddGear }: Props) {
+  return <Details {...useDeferredValue(usePlanned())} onAddGear={onAddGear} />;
+}

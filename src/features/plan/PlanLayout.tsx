@@ -4,8 +4,7 @@ import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { useFrame } from '../../hooks/useFrame';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { t } from '../../i18n';
-import type { PlanResult } from '../../lib/plan/result';
-import type { BoatFile } from '../../store/boatFile';
+import type { Boat } from '../../lib/boat/boat';
 import { space } from '../../theme/tokens';
 import { pageStyles, Scroller } from '../../ui/Page';
 import { Fill } from '../../ui/Row';
@@ -14,15 +13,14 @@ import { AnswerCard } from './AnswerCard';
 import { ChangeBoatButton } from './ChangeBoatButton';
 
 interface Props {
-  file: BoatFile;
-  plan: PlanResult;
+  boat: Boat;
   conditions: ReactNode;
   details: ReactNode;
   footer: ReactNode;
 }
 
 /** The answer never leaves the screen: it is pinned over the conditions on a phone, and beside them otherwise. */
-export function PlanLayout({ file, plan, conditions, details, footer }: Props) {
+export function PlanLayout({ boat, conditions, details, footer }: Props) {
   const { wide, short } = useFrame();
   const isTyping = useKeyboardShown();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -33,7 +31,7 @@ export function PlanLayout({ file, plan, conditions, details, footer }: Props) {
     scroller.current?.scrollTo({ y: conditionsHeight.current + space.sm });
   }
 
-  const answer = <AnswerCard file={file} plan={plan} onDetails={wide ? undefined : showDetails} />;
+  const answer = <AnswerCard onDetails={wide ? undefined : showDetails} />;
   const pinned = <View style={[pageStyles.column, styles.pinned]}>{answer}</View>;
   // A phone on its side has no height to pin anything in.
   const aside = (
@@ -49,8 +47,8 @@ export function PlanLayout({ file, plan, conditions, details, footer }: Props) {
     <Screen
       scrollsItself
       title={t('plan.title')}
-      subtitle={file.boat.name}
-      actions={<ChangeBoatButton boatId={file.boat.id} />}
+      subtitle={boat.name}
+      actions={<ChangeBoatButton boatId={boat.id} />}
       aside={aside}
       footer={!isTyping && footer}
     >
