@@ -94,7 +94,7 @@ test('odd conditions get the right answer, or a message that names the cause', a
 test('an alternative can be chosen and given up, and the working uses her own numbers', async ({ app }) => {
   await planSample(app);
   await app.tap(/^Kedge on Stern warp/);
-  await expect(answerOf(app)).toContainText(/your choice.*Kedge on Stern warp/);
+  await expect(answerOf(app)).toContainText('Kedge on Stern warp · your choice');
   await app.tap('Use the recommended gear');
   await expect(answerOf(app)).toContainText('Big scoop on Main chain');
 
@@ -106,6 +106,16 @@ test('an alternative can be chosen and given up, and the working uses her own nu
   await app.choose('Gravel');
   await app.tap(/^How it is worked out/);
   await expect(app.text('Both figures are estimates')).toBeVisible();
+});
+
+test('storm mode gives each anchor its pay-out, and either can be swapped', async ({ app }) => {
+  await planSample(app);
+  await app.screen.getByRole('switch', { name: 'Storm mode' }).click();
+  await expect(answerOf(app)).toContainText(/38\s*m · 6:1\s*Big scoop on Main chain.*45\s*m · 7.1:1/);
+  await app.choose('Second anchor');
+  await app.tap(/^Show more/);
+  await app.tap(/^Old claw on Stern warp/);
+  await expect(answerOf(app)).toContainText(/Big scoop on Main chain.*Old claw on Stern warp/);
 });
 
 test('an empty or failed forecast keeps the typed wind, and each boat remembers her own', async ({ app }) => {

@@ -51,11 +51,8 @@ function readoutsOf(file: BoatFile, plan: PlanResult) {
   if (rigs.length > 0) {
     return rigs.map((rig, index) => ({
       ...payoutOf(rig, scale, rigs.length === 1),
-      label: dotted(
-        t(`plan.answer.${placeOf(index, rigs.length)}`),
-        index < file.chosen.length && t('plan.answer.ownChoice'),
-      ),
-      under: gearName(rig),
+      label: t(`plan.answer.${placeOf(index, rigs.length)}`),
+      under: dotted(gearName(rig), index < file.chosen.length && t('plan.answer.ownChoice')),
     }));
   }
   const label = t(input.conditions.mode === 'ball' ? 'plan.answer.ball' : 'plan.answer.only');

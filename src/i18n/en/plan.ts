@@ -127,7 +127,7 @@ export const plan = {
     noBetterType: 'No anchor sets well here: look for another bottom.',
     thinMargin: 'Thin margin: %{anchor} holds only %{margin} the peak load.',
     noMargin: 'Inadequate: %{anchor} holds %{margin} the peak load, so expect to drag.',
-    marginCure: 'It is good to %{wind}; this wind needs one of %{mass}, or better shelter.',
+    marginCure: 'Its margin is enough up to %{wind}; this wind needs one of %{mass}, or better shelter.',
     noRodeReaches: 'No rode reaches the needed scope; closest is %{rode}.',
     rodeTooShort: '%{rode} does not reach the needed scope.',
     shortBy: 'It is %{short} short of %{needed}: find shallower water.',
