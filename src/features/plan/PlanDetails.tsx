@@ -1,5 +1,6 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useOpenSheet } from '../../hooks/useApp';
 import { t } from '../../i18n';
 import { anchorsNeeded } from '../../lib/plan/conditions';
@@ -50,5 +51,5 @@ const Details = memo(function Details({ file, plan, onAddGear }: Props & Planned
 
 /** All that stands behind the answer, the worst news first. It is drawn just after, so typing never waits for it. */
 export function PlanDetails({ onAddGear }: Props) {
-  return <Details {...useDeferredValue(usePlanned())} onAddGear={onAddGear} />;
+  return <Details {...useAfterPaint(usePlanned())} onAddGear={onAddGear} />;
 }
