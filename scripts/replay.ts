@@ -45,7 +45,7 @@ async function main() {
     options: { json: { type: 'boolean', default: false } },
   });
   if (!positionals[0]) throw new Error('Name a case list: npm run replay -- LIST [--json]');
-  const list = path.resolve(process.env.INIT_CWD ?? '.', positionals[0]);
+  const list = path.resolve(String(process.env.INIT_CWD ?? '.'), positionals[0]);
   const cases = z.array(caseSchema).parse(JSON.parse(readText(list)));
 
   let passed = 0;

@@ -2,7 +2,7 @@ import type { PhoneFacts } from '../../src/lib/watch/readiness';
 import type { Battery } from '../../src/lib/watch/watch';
 import type { LocationMode, Notice, PhoneSettings } from '../../src/services/ports';
 
-export type Delivered = Notice & { deliveredAt: number; showing: boolean };
+type Delivered = Notice & { deliveredAt: number; showing: boolean };
 
 /** What an operating system knows, and keeps when the app dies. */
 export interface System {

@@ -16,8 +16,6 @@ export const HOME: Position = { lat: 50.6485, lon: -1.9385 };
 export const SOURCES = ['boat', 'silence', 'device', 'track'] as const;
 export type Source = (typeof SOURCES)[number];
 
-export type Sea = ReturnType<typeof createSea>;
-
 /** Where the simulated phone's fixes come from. */
 export function createSea(handset: Handset) {
   const state = createStore<{ source: Source; remark: string }>(() => ({ source: 'boat', remark: '' }));

@@ -56,9 +56,9 @@ export async function createTrial(servicesFor: (phone: Phone) => Services) {
   await app().ready;
   const { berth, watch } = app().watch.view.getState();
   if (berth) {
-    // After a reload she lies where the stored watch last saw her.
+    // After a reload she lies where the stored watch last saw her, adrift if that was outside.
     sea.steer(() => ({ position: watch?.fix ?? berth.marks[0] }));
-    sea.makeFast(berth);
+    if (!watch?.beyond) sea.makeFast(berth);
   } else if (isCrewPhone) sea.steer(() => ({ position: ASHORE }));
 
   const crewClosings = acrossTabs<null>('closing');

@@ -42,8 +42,9 @@ export function formatDistance(lengthM: number, unit: LengthUnit): string {
   return joined(distanceFigure(lengthM, unit));
 }
 
-function joined({ value, unit }: Figure): string {
-  return `${value} ${unit}`;
+/** With a space that no line breaks at. */
+export function joined({ value, unit }: Figure): string {
+  return `${value}\u00a0${unit}`;
 }
 
 export function formatBearing(deg: number): string {

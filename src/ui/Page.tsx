@@ -1,4 +1,13 @@
-import { useEffect, useRef, type ComponentProps, type ComponentRef, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  type ComponentProps,
+  type ComponentRef,
+  type ReactNode,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFrame } from '../hooks/useFrame';
@@ -48,25 +57,29 @@ export function Scroller({ contentContainerStyle, ...rest }: ComponentProps<type
   );
 }
 
-interface BodyProps {
-  /** Scrolls to the end whenever this becomes a new, truthy value. */
-  revealEnd?: unknown;
-  children: ReactNode;
-}
+const ScrollToContext = createContext<(y: number) => void>(() => undefined);
 
-export function PageBody({ revealEnd, children }: BodyProps) {
+export function PageBody({ children }: { children: ReactNode }) {
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
-  useEffect(() => {
-    if (!revealEnd) return;
-    // After the frame that lays out whatever has just been added.
-    const frame = requestAnimationFrame(() => scroller.current?.scrollToEnd());
-    return () => cancelAnimationFrame(frame);
-  }, [revealEnd]);
-
+  const scrollTo = useCallback((y: number) => scroller.current?.scrollTo({ y }), []);
   return (
     <Scroller ref={scroller} contentContainerStyle={[pageStyles.column, pageStyles.body]}>
-      {children}
+      <ScrollToContext value={scrollTo}>{children}</ScrollToContext>
     </Scroller>
+  );
+}
+
+/** A child of a page's body that scrolls itself to the top whenever `when` becomes a new, truthy value. */
+export function Reveal({ when, children }: { when: unknown; children: ReactNode }) {
+  const scrollTo = use(ScrollToContext);
+  const view = useRef<ComponentRef<typeof View>>(null);
+  useEffect(() => {
+    if (when) view.current?.measure((_x, y) => scrollTo(y));
+  }, [when, scrollTo]);
+  return (
+    <View ref={view} collapsable={false}>
+      {children}
+    </View>
   );
 }
 

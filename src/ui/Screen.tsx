@@ -19,18 +19,23 @@ interface Props {
   aside?: ReactNode;
   /** The children scroll by themselves, as a long list does. */
   scrollsItself?: boolean;
-  revealEnd?: unknown;
+
   children: ReactNode;
 }
 
-export function Screen({ title, subtitle, onBack, actions, footer, aside, scrollsItself, ...body }: Props) {
-  const { wide } = useFrame();
+export function Screen({ title, subtitle, onBack, actions, footer, aside, scrollsItself, children }: Props) {
+  const { wide, short } = useFrame();
   const back = onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />;
+  const foot = <PageFoot>{footer}</PageFoot>;
+  // On a phone on its side the footer needs the whole width.
   return (
-    <Split aside={wide && aside}>
-      <PageHead title={title} subtitle={subtitle} start={back} end={actions} />
-      {scrollsItself ? <Fill>{body.children}</Fill> : <PageBody {...body} />}
-      <PageFoot>{footer}</PageFoot>
-    </Split>
+    <Fill>
+      <Split aside={wide && aside}>
+        <PageHead title={title} subtitle={subtitle} start={back} end={actions} />
+        {scrollsItself ? <Fill>{children}</Fill> : <PageBody>{children}</PageBody>}
+        {!short && foot}
+      </Split>
+      {short && foot}
+    </Fill>
   );
 }

@@ -106,7 +106,7 @@ test('Disarm asks once, stops everything and keeps the log; one tap re-arms', as
   await app.page.reload();
   await app.tab('Watch');
   await expect(app.screen.getByRole('log')).toContainText(
-    /Disarmed.*Siren: dragging.*Chime.*Armed, fence 56 m/,
+    /Disarmed.*Siren: dragging.*Chime.*Armed, fence 56\sm/,
   );
 
   await app.tap('Re-arm');

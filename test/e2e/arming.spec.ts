@@ -44,7 +44,7 @@ test('missing, unreadable and too short lengths each name their cause', async ({
   await expect(app.text('The rode does not reach the bottom')).toBeVisible();
   await expect(app.button('Arm the watch')).toBeDisabled();
   await app.type({ 'Rode out': '12' });
-  await expect(app.text('Scope is only 2.4:1').last()).toBeInViewport();
+  await expect(app.text('Scope is only 2.4:1')).toBeInViewport();
   await app.armFirstNight();
 });
 

@@ -12,6 +12,7 @@ import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { Reveal } from '../../ui/Page';
 import { Fill, Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useConfirm } from '../../ui/useConfirm';
@@ -74,7 +75,7 @@ export function ArmingCards({ arming }: { arming: Arming }) {
   const unit = useUnit();
   const openSheet = useOpenSheet();
   const { wide } = useFrame();
-  const { preview, type } = arming;
+  const { preview, type, marks, marking } = arming;
 
   async function change(berth: Berth, Editor: typeof SectorSheet) {
     const next = await openSheet<Berth>((finish) => <Editor berth={berth} onChange={finish} />);
@@ -85,7 +86,9 @@ export function ArmingCards({ arming }: { arming: Arming }) {
 
   return (
     <>
-      <MarkCard arming={arming} />
+      <Reveal when={(marks.length > 0 || marking.method === 'away') && `${marks.length} ${marking.method}`}>
+        <MarkCard arming={arming} />
+      </Reveal>
       {preview && (
         <Card flush>
           {!wide && <ArmingPlot arming={arming} />}

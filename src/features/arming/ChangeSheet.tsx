@@ -7,6 +7,7 @@ import { usePosition } from '../../hooks/usePosition';
 import { t } from '../../i18n';
 import type { Berth, Sector } from '../../lib/fence/berth';
 import { changeOf } from '../../lib/fence/change';
+import { scopeDoubt } from '../../lib/fence/doubts';
 import { refusalOf, trespassOf } from '../../lib/fence/objections';
 import { space } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
@@ -15,7 +16,7 @@ import { Note } from '../../ui/Note';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { BerthPreview } from './BerthPreview';
-import { describeChange, describeRefusal, describeTrespass } from './words';
+import { describeChange, describeDoubt, describeRefusal, describeTrespass } from './words';
 
 /** What every sheet that changes a berth is given. */
 export interface ChangeProps {
@@ -45,10 +46,15 @@ export function ChangeSheet({ title, subtitle, next, onConfirm, onSector, otherA
   const refusal = refusalOf(next);
   const trespass = boat && trespassOf(next, boat);
   const change = armed && changeOf(armed.berth, next);
+  const doubt = armed && change && next.rodes !== armed.berth.rodes && scopeDoubt(next);
   const risky = !!trespass || change?.drastic === true;
   const outcome = refusal
     ? describeRefusal(refusal, next, unit)
-    : [change && describeChange(change, unit), trespass && describeTrespass(trespass, unit)]
+    : [
+        change && describeChange(change, unit),
+        doubt && describeDoubt(doubt),
+        trespass && describeTrespass(trespass, unit),
+      ]
         .filter(Boolean)
         .join(' ');
 

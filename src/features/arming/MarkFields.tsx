@@ -11,6 +11,19 @@ import { METHODS, type Marking } from './useMarking';
 
 const DISTANCE_M = { min: 0, max: BERTH_RANGES.rodeM.max + BERTH_RANGES.loaM.max };
 
+export function MethodChoice({ marking: { type, method, enter } }: { marking: Marking }) {
+  const thing = type === 'ball' ? 'ball' : 'anchor';
+  return (
+    <Choice
+      label={t(`arming.${thing}.where`)}
+      options={METHODS}
+      value={method}
+      onChange={(chosen) => enter({ method: chosen })}
+      nameOf={(option) => t(`arming.${thing}.${option}`)}
+    />
+  );
+}
+
 export function MarkFields({ marking }: { marking: Marking }) {
   const unit = useUnit();
   const { type, method, boat, enter, insists } = marking;
@@ -21,13 +34,6 @@ export function MarkFields({ marking }: { marking: Marking }) {
   const hint = method === 'away' && !marking.hasCompass ? 'noCompass' : (`${method}Hint` as const);
   return (
     <>
-      <Choice
-        label={t(`arming.${thing}.where`)}
-        options={METHODS}
-        value={method}
-        onChange={(chosen) => enter({ method: chosen })}
-        nameOf={(option) => t(`arming.${thing}.${option}`)}
-      />
       <Text colour="muted">{`${t(`arming.${thing}.${hint}`)}\n${gps}`}</Text>
       {method === 'away' && (
         <Row gap="md" align="flex-start">

@@ -3,12 +3,9 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { useUnit } from '../../hooks/useApp';
 import { t } from '../../i18n';
-import { formatScope } from '../../i18n/format';
-import { BERTH_RANGES, type FenceType, type Tackle } from '../../lib/fence/berth';
-import { reachesBottom, shortScope } from '../../lib/fence/objections';
+import { BERTH_RANGES, type FenceType } from '../../lib/fence/berth';
 import type { QuickStart } from '../../lib/fence/quickStart';
 import type { RodeScale } from '../../lib/rode/lengths';
-import { Note } from '../../ui/Note';
 import { QuantityField } from '../../ui/QuantityField';
 import { Row } from '../../ui/Row';
 import { RodeFields } from './RodeFields';
@@ -16,8 +13,6 @@ import { RodeFields } from './RodeFields';
 interface Props {
   form: UseFormReturn<QuickStart>;
   type: FenceType;
-  /** What the fields come to, once they all make sense. */
-  tackle: Tackle | null;
   scale: RodeScale;
   onOutTyped?: (index: 0 | 1, outM: number | null) => void;
   /** Fields that come before the rode's. */
@@ -25,38 +20,34 @@ interface Props {
 }
 
 /** The lengths that hold the boat, for her way of lying. */
-export function TackleFields({ form, type, tackle, scale, onOutTyped, children }: Props) {
+export function TackleFields({ form, type, scale, onOutTyped, children }: Props) {
   const unit = useUnit();
-  const scope = tackle && reachesBottom(tackle) ? shortScope(tackle) : null;
   const indexes = ({ circle: [0], corridor: [0, 1], ball: [], ring: [] } as const)[type];
   return (
-    <>
-      <Row wrap gap="md" align="flex-start">
-        {children}
-        {type === 'ball' && (
-          <QuantityField
-            inRow
-            control={form.control}
-            name="pennantM"
-            label={t('arming.pennant')}
-            hint={t('arming.pennantHint')}
-            unit={unit}
-            range={BERTH_RANGES.pennantM}
-            mostDecimals={1}
-          />
-        )}
-        {indexes.map((index) => (
-          <RodeFields
-            key={index}
-            form={form}
-            index={index}
-            paired={type === 'corridor'}
-            scale={scale}
-            onOutTyped={(outM) => onOutTyped?.(index, outM)}
-          />
-        ))}
-      </Row>
-      {scope !== null && <Note tone="warn" text={t('arming.shortScope', { scope: formatScope(scope) })} />}
-    </>
+    <Row wrap gap="md" align="flex-start">
+      {children}
+      {type === 'ball' && (
+        <QuantityField
+          inRow
+          control={form.control}
+          name="pennantM"
+          label={t('arming.pennant')}
+          hint={t('arming.pennantHint')}
+          unit={unit}
+          range={BERTH_RANGES.pennantM}
+          mostDecimals={1}
+        />
+      )}
+      {indexes.map((index) => (
+        <RodeFields
+          key={index}
+          form={form}
+          index={index}
+          paired={type === 'corridor'}
+          scale={scale}
+          onOutTyped={(outM) => onOutTyped?.(index, outM)}
+        />
+      ))}
+    </Row>
   );
 }

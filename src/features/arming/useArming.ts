@@ -75,6 +75,7 @@ export function useArming({ type, tackle, onIncomplete }: Source) {
     markedAt,
     toMark,
     marking,
+
     busy,
     /** As it would be armed, with the mark being placed where it would fall. */
     preview: berthWith(toMark || type === 'ring' ? marking.preview : null),

@@ -13,7 +13,6 @@ import { Choice } from '../../ui/Choice';
 import { EmptyState } from '../../ui/EmptyState';
 import { Scroller } from '../../ui/Page';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { ArmingButton } from '../arming/ArmingButton';
 import { ArmingCards, ArmingPlot } from '../arming/ArmingCards';
 import { gearName, placeOf } from '../plan/words';
@@ -30,7 +29,7 @@ interface Props {
 
 export function RodeDrop({ file, onBack, onArmed }: Props) {
   const { fleet } = useApp();
-  const { wide, short } = useFrame();
+  const { wide } = useFrame();
   const { plan, dropped, refusals, canArm, arming } = useDrop(file, onArmed);
   const [picked, setPicked] = useState(0);
   const { rigs } = plan;
@@ -65,17 +64,6 @@ export function RodeDrop({ file, onBack, onArmed }: Props) {
       )}
     </SideViewCard>
   );
-  // The choice of where to mark is far down the page, and a circle centred on the boat is the classic false alarm.
-  const footer = (
-    <>
-      {arming.toMark && arming.marking.method === 'here' && planned && !short && (
-        <Text kind="caption" style={styles.where}>
-          {t('rode.marksHere')}
-        </Text>
-      )}
-      <ArmingButton arming={arming} />
-    </>
-  );
   const aside = (
     <Scroller contentContainerStyle={styles.aside}>
       {sideView}
@@ -91,8 +79,7 @@ export function RodeDrop({ file, onBack, onArmed }: Props) {
       subtitle={planned && rigs.length === 1 ? gearName(planned) : file.boat.name}
       onBack={onBack}
       aside={aside}
-      footer={footer}
-      revealEnd={arming.markedAt}
+      footer={<ArmingButton arming={arming} />}
     >
       {!wide && sideView}
       {rigs.map((rig, index) => (
@@ -118,6 +105,6 @@ export function RodeDrop({ file, onBack, onArmed }: Props) {
 const styles = StyleSheet.create({
   aside: { gap: space.sm, padding: space.md },
   plot: { flexGrow: 1 },
-  where: { textAlign: 'center' },
+
   which: { paddingBottom: space.md },
 });

@@ -1,5 +1,5 @@
 import { t } from '../../i18n';
-import { figure, type Figure } from '../../i18n/format';
+import { figure, joined, type Figure } from '../../i18n/format';
 import { decimalsOf, unitOf, type RodeLength, type RodeScale } from '../../lib/rode/lengths';
 
 /** For a field that takes a length of rode. */
@@ -14,8 +14,7 @@ export function rodeFigure(lengthM: number, scale: RodeScale): Figure {
 
 /** A length of rode in the boat's own unit. */
 export function formatRode(lengthM: number, scale: RodeScale): string {
-  const { value, unit } = rodeFigure(lengthM, scale);
-  return `${value} ${unit}`;
+  return joined(rodeFigure(lengthM, scale));
 }
 
 /** "30 m", or "Red (30 m)" where a mark is at the roller. */

@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { Divider } from 'react-native-paper';
 
 import { useUnit } from '../../hooks/useApp';
+import { useRodeScale } from '../../hooks/useFleet';
 import { t } from '../../i18n';
 import { formatQuantity } from '../../i18n/format';
 import { formatPosition } from '../../i18n/formatPosition';
@@ -12,6 +13,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { BlindSpot } from '../arming/BlindSpot';
 import { describeSector, fenceSum, fenceTitle } from '../arming/words';
+import { formatRode } from '../rode/words';
 import { moveMarkTitle } from './MoveMarkSheet';
 import { useEdit, type SheetEdit } from './useEdit';
 
@@ -25,6 +27,7 @@ interface Entry {
 
 export function AdjustSheet({ berth, onChosen }: { berth: Berth; onChosen: () => void }) {
   const unit = useUnit();
+  const scale = useRodeScale(berth.boat?.id);
   const openEditor = useEdit(berth);
   const type = fenceTypeOf(berth);
 
@@ -44,7 +47,9 @@ export function AdjustSheet({ berth, onChosen }: { berth: Berth; onChosen: () =>
     })),
   ];
   if (type !== 'ring') {
-    const lengths = berth.rodes.map(({ chainM, ropeM }) => formatQuantity(chainM + ropeM, unit, 1));
+    const lengths = berth.rodes.map(({ chainM, ropeM }) =>
+      type === 'ball' ? formatQuantity(chainM, unit, 1) : formatRode(chainM + ropeM, scale),
+    );
     entries.push(
       {
         edit: 'rode',

@@ -58,7 +58,6 @@ export function QuickStart({ onBack }: { onBack?: () => void }) {
       actions={<UnitChoice brief />}
       aside={<ArmingPlot arming={arming} />}
       footer={<ArmingButton arming={arming} />}
-      revealEnd={arming.markedAt}
     >
       <SavedBoatCard boat={boat} onPick={(boatId) => setValue('boatId', boatId)} />
       <Card label={t('arming.lying')}>
@@ -71,7 +70,7 @@ export function QuickStart({ onBack }: { onBack?: () => void }) {
         />
       </Card>
       <Card>
-        <TackleFields form={form} type={type} tackle={tackle} scale={scale}>
+        <TackleFields form={form} type={type} scale={scale}>
           {!boat && (
             <QuantityField {...length} name="loaM" label={t('watch.start.loa')} range={BERTH_RANGES.loaM} />
           )}

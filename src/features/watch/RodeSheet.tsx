@@ -34,7 +34,7 @@ export function RodeSheet({ berth, onChange }: ChangeProps) {
       onConfirm={() => void handleSubmit(() => onChange(next))()}
     >
       <Card>
-        <TackleFields form={form} type={type} tackle={next} scale={scale} onOutTyped={followWithRope} />
+        <TackleFields form={form} type={type} scale={scale} onOutTyped={followWithRope} />
       </Card>
     </ChangeSheet>
   );

@@ -15,6 +15,7 @@ const LEAST_DRIFT_KN = 0.1;
 function dragDetail(watch: Watch, recent: Fix[], unit: LengthUnit): string {
   const { fix, berth, outsideCount, alarms } = watch;
   if (!fix || !alarms.drag || outsideCount < DRAG_COUNT) return describeCause('drag', watch, unit);
+  if (watch.gpsLost) return t('watch.lastSeenOutside');
   const drift = driftOf(recent);
   const time = formatClock(alarms.drag.since);
   return drift && drift.speedKn >= LEAST_DRIFT_KN

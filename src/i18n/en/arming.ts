@@ -14,7 +14,6 @@ export const arming = {
   ropeTooLong: 'The rope is part of the rode out, so it cannot be longer.',
   pennant: 'Pennant',
   pennantHint: 'Add how far the ball wanders.',
-  shortScope: 'Scope is only %{scope} at high water. Few anchors hold on less than 3:1.',
   rodeTooShort: 'The rode does not reach the bottom at high water, %{height} down. Let more out to arm.',
   marksTooFar:
     'The anchors are marked %{apart} apart, but these rodes span only %{most}. Check the marks and the lengths.',

@@ -26,7 +26,6 @@ export const rode = {
   wind: 'Wind in the drawing',
   drawnIn: 'In a wind of %{wind}',
   liftsAt: 'Lifts at %{wind}',
-  marksHere: 'Marks where you are. Already anchored? Scroll down.',
   noPlan: {
     title: 'The plan has changed',
     text: 'The gear or the figures that it rested on have gone. Go back and plan again.',

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { positionSchema } from '../geo/position';
 
 export const MODES = ['regular', 'ball', 'bahamian', 'med', 'linesAshore'] as const;
-export type Mode = (typeof MODES)[number];
 
 export type FenceType = 'circle' | 'corridor' | 'ring' | 'ball';
 

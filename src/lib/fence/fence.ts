@@ -8,7 +8,7 @@ const RING_M = 10;
 /** A phone that claims 3 m still wanders this far in a night. */
 const LEAST_MARGIN_M = 10;
 
-export interface Circle {
+interface Circle {
   centre: Position;
   /** Also the least radius. */
   swingM: number;

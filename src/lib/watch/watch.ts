@@ -18,7 +18,6 @@ const alarmSchema = z.object({
   /** Null while it rings. */
   mutedUntil: z.number().nullable(),
 });
-export type Alarm = z.infer<typeof alarmSchema>;
 
 /** An armed watch. Every time is the phone's clock in milliseconds, taken when the thing arrived. */
 export const watchSchema = z.object({

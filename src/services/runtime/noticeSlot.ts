@@ -1,7 +1,7 @@
 import type { Notice, Notices } from '../ports';
 import type { Outputs } from './outputs';
 
-export type NoticeContent = Omit<Notice, 'id'>;
+type NoticeContent = Omit<Notice, 'id'>;
 
 /**
  * One notice id. It is posted again only when the edition changes, so a runner may say what it wants on

@@ -7,7 +7,7 @@ import { createSwitch, listening } from './signal';
 /** A call that has not answered in this time has failed, and a failed one is made again this often. */
 export const RETRY_MS = 5_000;
 
-export type Fault = 'location' | 'sound' | 'notices' | 'storage' | 'pulse' | 'vibration' | 'screen';
+type Fault = 'location' | 'sound' | 'notices' | 'storage' | 'pulse' | 'vibration' | 'screen';
 
 /** Something on the phone that is kept in the state asked for, whatever its calls do. */
 export interface Output<T> {

@@ -12,7 +12,7 @@ export interface RecordKind<T> {
   schema: z.ZodType<T>;
 }
 
-export interface Unreadable {
+interface Unreadable {
   key: string;
   name: string;
 }

@@ -13,6 +13,9 @@ function listen() {
   };
 }
 
+// Figures hold a no-break space, which Playwright evens out for a string but not for a pattern.
+const anySpace = (text) => (text.source ? new RegExp(text.source.replaceAll(' ', '\\s'), text.flags) : text);
+
 /** One simulated phone, driven as its user would drive it. */
 export function phoneOn(page) {
   const screen = page.getByTestId('phone');
@@ -23,7 +26,7 @@ export function phoneOn(page) {
     status: screen.getByTestId('status').filter({ visible: true }),
     tray: page.getByTestId('tray'),
     button: (name) => named(screen, 'button', name),
-    text: (text) => screen.getByText(text).filter({ visible: true }),
+    text: (text) => screen.getByText(anySpace(text)).filter({ visible: true }),
     field: (label) => screen.getByRole('textbox', { name: label }),
     tile: (label) => screen.getByRole('group', { name: label }),
     tap: (name) => app.button(name).click(),
