@@ -10,6 +10,7 @@ import { radius, space } from '../theme/tokens';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { usePreloadedTabs } from './usePreloadedTabs';
 
 const ICONS = {
   Boats: 'sail-boat',
@@ -34,6 +35,7 @@ function StatusBadge() {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { card, border, accent } = usePalette();
   const { wide } = useFrame();
+  usePreloadedTabs(navigation);
   return (
     <View
       role="tablist"

@@ -11,6 +11,7 @@ import { Tabs } from '../navigation/Tabs';
 import type { App } from '../store/app';
 import { PALETTES } from '../theme/palettes';
 import { Announcement } from '../ui/Announcement';
+import { BounceGuard } from '../ui/BounceGuard';
 import { SheetHost } from '../ui/SheetHost';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Frame } from './Frame';
@@ -31,9 +32,11 @@ function Opened() {
         <CrewBar />
         <Troubles />
         <ErrorBoundary>
-          <SheetHost>
-            <Tabs />
-          </SheetHost>
+          <BounceGuard>
+            <SheetHost>
+              <Tabs />
+            </SheetHost>
+          </BounceGuard>
         </ErrorBoundary>
         <StatusAnnouncement />
       </Frame>

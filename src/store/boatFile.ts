@@ -13,6 +13,7 @@ export const boatFileSchema = z.object({
   /** In order from the anchor. */
   marks: z.array(rodeMarkSchema),
   entries: entriesSchema,
+  enteredAt: z.number().nullable(),
   /** Gear that the skipper has picked over the planner's choice. */
   chosen: z.array(pairingSchema),
   /** Reported but not yet armed on, by rode. Null is a field left empty. */
@@ -28,7 +29,7 @@ export type GearKind = 'anchors' | 'rodes' | 'marks';
 export type Gear<Kind extends GearKind = GearKind> = BoatFile[Kind][number];
 
 export function newFile(boat: Boat): BoatFile {
-  const planning = { entries: FIRST_ENTRIES, chosen: [], paidOutM: {}, plans: [] };
+  const planning = { entries: FIRST_ENTRIES, enteredAt: null, chosen: [], paidOutM: {}, plans: [] };
   return { boat, anchors: [], rodes: [], marks: [], ...planning };
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { boatSchema, idSchema, type Boat } from '../lib/boat/boat';
-import type { Entries } from '../lib/plan/entries';
+import { staleForMs, type Entries } from '../lib/plan/entries';
 import type { Plan } from '../lib/plan/record';
 import type { Pairing } from '../lib/plan/rig';
 import type { Runtime } from '../services/runtime';
@@ -23,6 +23,8 @@ const PLANNING = { name: 'planning', version: 1, schema: z.object({ boatId: idSc
 
 /** A boat's file is rewritten at every key press on Plan, so it must not grow season after season. */
 const PLANS_KEPT = 20;
+
+const NOTHING_DOWN = { chosen: [], paidOutM: {} } satisfies Partial<BoatFile>;
 
 /** The saved boats, with their gear and plans. */
 export interface Fleet {
@@ -48,7 +50,7 @@ export function isInUse({ watch }: WatchView, id: string): boolean {
   return watch !== null && (watch.berth.boat?.id === id || watch.berth.gearIds.includes(id));
 }
 
-export function createFleet({ records }: Runtime, watch: WatchRunner): Fleet {
+export function createFleet({ records, phone }: Runtime, watch: WatchRunner): Fleet {
   const files = createStore<Record<string, BoatFile>>(() => ({}));
   const planning = createStored(records, PLANNING, { boatId: null });
 
@@ -67,7 +69,7 @@ export function createFleet({ records }: Runtime, watch: WatchRunner): Fleet {
     watch.view.subscribe(({ watch: armed }, before) => {
       // The watch holds the pay-out now, and the next anchorage starts from its own plan.
       const boat = armed?.id === before.watch?.id ? null : armed?.berth.boat;
-      if (boat) change(boat.id, () => ({ paidOutM: {} }));
+      if (boat) change(boat.id, () => NOTHING_DOWN);
     });
   });
 
@@ -92,7 +94,14 @@ export function createFleet({ records }: Runtime, watch: WatchRunner): Fleet {
       change(boatId, (file) => withoutGear(file, id));
       return true;
     },
-    enter: (boatId, changes) => change(boatId, ({ entries }) => ({ entries: { ...entries, ...changes } })),
+    enter(boatId, changes) {
+      const now = phone.clock.now();
+      change(boatId, ({ entries, enteredAt }) => ({
+        ...(staleForMs(enteredAt, now) !== null && NOTHING_DOWN),
+        entries: { ...entries, ...changes },
+        enteredAt: now,
+      }));
+    },
     choose: (boatId, chosen) => change(boatId, () => ({ chosen })),
     report: (boatId, rodeId, lengthM) =>
       change(boatId, ({ paidOutM: { [rodeId]: _last, ...others } }) => ({

@@ -1,8 +1,10 @@
+import { use } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { usePalette } from '../theme/context';
 import type { Colour } from '../theme/palettes';
 import { radius, space, touch } from '../theme/tokens';
+import { SetBouncingContext } from './BounceGuard';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,12 +28,16 @@ interface Props {
 }
 
 export function Button({ label, onPress, kind = 'primary', icon, small, disabled, style }: Props) {
+  const setBouncing = use(SetBouncingContext);
   const palette = usePalette();
   const { fill, edge, ink } = KINDS[disabled ? 'plain' : kind];
   return (
     <Touchable
       aria-label={label}
-      onPress={onPress}
+      onPress={() => {
+        if (!small) setBouncing(true);
+        onPress();
+      }}
       disabled={disabled}
       filled={fill !== 'card'}
       style={[

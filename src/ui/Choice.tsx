@@ -15,29 +15,34 @@ interface Props<T> {
   value: T;
   onChange: (value: T) => void;
   nameOf: (option: T) => string;
+  /** Outlines the chosen chip in place of filling it, beside a main button that must stand out. */
+  quiet?: boolean;
   /** A small drawing above the name, in the chip's ink. */
   pictureOf?: (option: T, ink: Colour) => ReactNode;
 }
 
 /** Chips of which one is chosen. */
-export function Choice<T>({ label, options, value, onChange, nameOf, pictureOf }: Props<T>) {
-  const { accent, card, border } = usePalette();
+export function Choice<T>({ label, options, value, onChange, nameOf, quiet, pictureOf }: Props<T>) {
+  const { accent, accentWash, card, border } = usePalette();
   return (
     <Row wrap align="stretch" role="radiogroup" aria-label={label}>
       {options.map((option, index) => {
         const chosen = option === value;
-        const ink = chosen ? 'onFill' : 'text';
+        const ink = chosen ? (quiet ? 'accent' : 'onFill') : 'text';
         return (
           <Touchable
             key={index}
             role="radio"
             aria-checked={chosen}
-            filled={chosen}
+            filled={chosen && !quiet}
             onPress={() => onChange(option)}
             style={[
               styles.chip,
               pictureOf && styles.pictured,
               { backgroundColor: chosen ? accent : card, borderColor: chosen ? accent : border },
+              quiet &&
+                chosen && { backgroundColor: accentWash, borderWidth: 2, paddingHorizontal: space.sm - 1 },
+              options.length > 6 && styles.fourAbreast,
             ]}
           >
             {pictureOf?.(option, ink)}
@@ -62,6 +67,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.sm,
   },
+  fourAbreast: { minWidth: '22%' },
   pictured: { minWidth: '30%', gap: space.xs, paddingHorizontal: space.xs },
   name: { textAlign: 'center' },
 });

@@ -18,7 +18,18 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-export function Input({ label, suffix, hint, error, inRow, style, onFocus, onBlur, ...rest }: InputProps) {
+export function Input({
+  label,
+  suffix,
+  hint,
+  error,
+  inRow,
+  children,
+  style,
+  onFocus,
+  onBlur,
+  ...rest
+}: InputProps) {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const borderColor = palette[error ? 'danger' : focused ? 'accent' : 'edge'];
@@ -63,6 +74,7 @@ export function Input({ label, suffix, hint, error, inRow, style, onFocus, onBlu
         </Text>
       )}
       {error === undefined && hint !== undefined && <Text kind="caption">{hint}</Text>}
+      {children}
     </View>
   );
 }

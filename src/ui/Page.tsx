@@ -12,6 +12,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFrame } from '../hooks/useFrame';
 import { READABLE, space } from '../theme/tokens';
+import { BouncingContext } from './BounceGuard';
 import { Fill, Row } from './Row';
 import { Text } from './Text';
 
@@ -84,7 +85,8 @@ export function Reveal({ when, children }: { when: unknown; children: ReactNode 
 }
 
 export function PageFoot({ children }: { children: ReactNode }) {
-  return children ? <View style={[pageStyles.column, pageStyles.foot]}>{children}</View> : null;
+  const deaf = use(BouncingContext) && pageStyles.deaf;
+  return children ? <View style={[pageStyles.column, pageStyles.foot, deaf]}>{children}</View> : null;
 }
 
 export const pageStyles = StyleSheet.create({
@@ -93,5 +95,6 @@ export const pageStyles = StyleSheet.create({
   shortHead: { minHeight: 56, paddingVertical: space.sm },
   indent: { paddingLeft: space.xs },
   body: { gap: space.sm, paddingBottom: space.md },
+  deaf: { pointerEvents: 'none' },
   foot: { gap: space.sm, paddingVertical: space.sm },
 });

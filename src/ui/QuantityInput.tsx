@@ -5,6 +5,7 @@ import { decimalMark, figure, formatNumber } from '../i18n/format';
 import type { Range } from '../lib/units/range';
 import { readQuantity, type ReadFault } from '../lib/units/readQuantity';
 import { inUnit, type Unit } from '../lib/units/units';
+import { Button } from './Button';
 import { Input, type InputProps } from './Input';
 
 export interface QuantityInputProps extends Omit<InputProps, 'value' | 'onChange' | 'suffix'> {
@@ -38,12 +39,13 @@ export function QuantityInput(props: QuantityInputProps) {
   const [typing, setTyping] = useState(false);
 
   const unreadable = Number.isNaN(value);
-  const isTyped = typed && Object.is(typed.value, value) && (typed.unit === unit || unreadable);
-  const text = isTyped
-    ? typed.text
-    : value === null || unreadable
-      ? ''
-      : figure(value, unit, mostDecimals).value;
+  const isTyped = typed !== null && Object.is(typed.value, value);
+  const text =
+    isTyped && (typed.unit === unit || unreadable)
+      ? typed.text
+      : value === null || unreadable
+        ? ''
+        : figure(value, unit, mostDecimals).value;
   const read = (entered: string) => readQuantity(entered, { unit, range, decimalMark });
 
   function take(entered: string) {
@@ -60,11 +62,17 @@ export function QuantityInput(props: QuantityInputProps) {
   // eslint-disable-next-line react-hooks/set-state-in-effect -- the new reading must reach the form too
   useEffect(() => readAgain(), [unit]);
 
+  // A change of unit converts the value, but a bare number typed just before it may have been meant in the new one.
+  const reread = isTyped && typed.unit !== unit && read(typed.text);
+  const mayHaveMeant = isTyped && reread && !reread.fault && reread.value !== value;
   const fault = insists || (unreadable && !typing) ? read(text).fault : undefined;
   return (
     <Input
       {...rest}
-      inputMode="decimal"
+      // Only iOS has a number pad with the marks for feet and inches.
+      keyboardType={
+        unit === 'ft' && process.env.EXPO_OS === 'ios' ? 'numbers-and-punctuation' : 'decimal-pad'
+      }
       suffix={t(`units.${unit}`)}
       value={text}
       error={fault ? explain(fault, range, unit) : error}
@@ -76,6 +84,15 @@ export function QuantityInput(props: QuantityInputProps) {
         setTyping(false);
         onBlur?.(event);
       }}
-    />
+    >
+      {mayHaveMeant && (
+        <Button
+          small
+          kind="outline"
+          label={t('field.meant', { text: typed.text.trim(), unit: t(`units.${unit}`) })}
+          onPress={() => take(typed.text)}
+        />
+      )}
+    </Input>
   );
 }

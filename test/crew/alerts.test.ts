@@ -154,3 +154,26 @@ test('silencing a crew alert leaves the same phone’s own siren ringing', async
   await pass(1, OUTSIDE);
   expect(boat.system().siren).toBe(false);
 });
+
+test('a silenced drag rings again after five minutes, unless she is back inside', async () => {
+  const { crew, pass } = await sharedWatch();
+  await pass(16, OUTSIDE);
+  crew.following.silence();
+  await pass(299, OUTSIDE);
+  expect(crew.system().siren).toBe(false);
+  await pass(12, OUTSIDE);
+  expect(crew.system().siren).toBe(true);
+  crew.following.silence();
+  await pass(400);
+  expect(crew.system().siren).toBe(false);
+});
+
+test('sharing that is switched back on is told in the history', async () => {
+  const { boat, crew, pass } = await sharedWatch();
+  boat.sharing.setTarget('relay', false);
+  await pass(30);
+  boat.sharing.setTarget('relay', true);
+  await pass(2);
+  const { kind, at, passedAt } = crew.subscription().history.at(-1);
+  expect([kind, passedAt - at]).toEqual(['stopped', 30_000]);
+});

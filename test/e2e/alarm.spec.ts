@@ -97,6 +97,7 @@ test('Disarm asks once, stops everything and keeps the log; one tap re-arms', as
   await app.button('Disarm').dblclick();
   await expect(app.status).toHaveText('DRAGGING');
 
+  await app.tap('Keep watching');
   await app.tap('Disarm');
   await app.tap('Disarm');
   await expect(app.status).toHaveText('DISARMED');

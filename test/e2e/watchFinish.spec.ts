@@ -14,8 +14,8 @@ test('finish: starting a watch', async ({ app }) => {
   });
   await app.choose('Already anchored');
   await app.type({ Bearing: '10', Distance: '20' });
-  await app.tap('Mark first anchor');
   await app.wait(2);
+  await app.tap('Mark first anchor');
   await audit(app, 'poor-fix');
   await app.tap('Allow precise location');
   await app.text(/^First marked at/).waitFor();

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useUnit } from '../../hooks/useApp';
@@ -12,21 +12,18 @@ import { MethodChoice } from './MarkFields';
 import type { Arming } from './useArming';
 import { describeDoubt, describeRefusal } from './words';
 
-/** The next step's button appears under the thumb, and a bounce must not press it. */
-const BOUNCE_MS = 600;
+interface Props {
+  arming: Arming;
+  /** Shown when the marks and lengths raise no doubt of their own. */
+  warning?: ReactNode;
+}
 
 /** The next step towards an armed watch, beside whatever forbids it or should give pause. */
-export function ArmingButton({ arming }: { arming: Arming }) {
+export function ArmingButton({ arming, warning }: Props) {
   const unit = useUnit();
   const { wide, short } = useFrame();
+  const onItsSide = wide && short;
   const { type, tackle, marks, toMark, preview, doubt, busy, proceed } = arming;
-  const [settledCount, setSettledCount] = useState(marks.length);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledCount(marks.length), BOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [marks.length]);
-
-  const held = busy || marks.length > settledCount;
   const refusal: Refusal | null =
     tackle && !reachesBottom(tackle) ? { kind: 'rodeTooShort' } : preview && refusalOf(preview);
   const thing =
@@ -35,25 +32,25 @@ export function ArmingButton({ arming }: { arming: Arming }) {
   return (
     <>
       {tackle && refusal && <Note small tone="danger" text={describeRefusal(refusal, tackle, unit)} />}
-      {doubt && !refusal && <Note small tone="warn" text={describeDoubt(doubt)} />}
+      {!refusal && (doubt ? <Note small tone="warn" text={describeDoubt(doubt)} /> : warning)}
       {type === 'ring' && <Note small tone="accent" text={t('arming.blindSpot.ring')} />}
       {toMark ? (
         // The choice is pinned with the button: a fence centred on a boat that already lies back is the classic false alarm.
-        <View style={{ flexDirection: wide && short ? 'row' : 'column', gap: space.sm }}>
+        <View style={[{ gap: space.sm }, onItsSide && { flexDirection: 'row', alignItems: 'center' }]}>
           <MethodChoice marking={arming.marking} />
           <Button
-            icon={wide && short ? undefined : 'crosshairs-gps'}
+            icon="crosshairs-gps"
             label={t(`arming.mark.${thing}`)}
-            disabled={held}
+            disabled={busy}
             onPress={proceed}
-            style={wide && short && { flex: 1 }}
+            style={onItsSide && { flex: 1 }}
           />
         </View>
       ) : (
         <Button
           icon="shield-check"
           label={t(busy ? 'arming.finding' : 'arming.arm')}
-          disabled={held || refusal !== null}
+          disabled={busy || refusal !== null}
           onPress={proceed}
         />
       )}

@@ -15,6 +15,7 @@ export function MethodChoice({ marking: { type, method, enter } }: { marking: Ma
   const thing = type === 'ball' ? 'ball' : 'anchor';
   return (
     <Choice
+      quiet
       label={t(`arming.${thing}.where`)}
       options={METHODS}
       value={method}

@@ -2,7 +2,7 @@ import { useApp } from '../../hooks/useApp';
 import { useLive } from '../../hooks/useLive';
 import type { Berth, FenceType, Mark, Tackle } from '../../lib/fence/berth';
 import { markDoubt, scopeDoubt } from '../../lib/fence/doubts';
-import { refusalOf } from '../../lib/fence/objections';
+import { reachesBottom, refusalOf } from '../../lib/fence/objections';
 import { toleranceFor } from '../../store/setup';
 import { useArm } from './useArm';
 import { useMarking } from './useMarking';
@@ -43,7 +43,9 @@ export function useArming({ type, tackle, onIncomplete }: Source) {
 
   function berthWith(next: Mark | null): Berth | null {
     const [first, ...others] = next ? [...marks, next] : marks;
-    return tackle && first ? { ...tackle, marks: [first, ...others], toleranceM, trimM: 0, sector } : null;
+    return tackle && reachesBottom(tackle) && first
+      ? { ...tackle, marks: [first, ...others], toleranceM, trimM: 0, sector }
+      : null;
   }
 
   async function markNext() {

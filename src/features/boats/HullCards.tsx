@@ -20,7 +20,11 @@ export function HullCards({ boat, onEdit }: { boat: Boat; onEdit: () => void }) 
     <>
       <Row align="stretch">
         {(['loaM', 'draftM', 'beamM'] as const).map((field) => (
-          <Tile key={field} label={t(`boats.field.${field}`)} figure={figure(boat[field], unit, 1)} />
+          <Tile
+            key={field}
+            label={t(`boats.field.${field}`)}
+            figure={figure(boat[field], unit, field === 'draftM' ? 2 : 1)}
+          />
         ))}
       </Row>
       <Card flush>

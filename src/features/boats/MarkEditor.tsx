@@ -4,6 +4,7 @@ import { t } from '../../i18n';
 import { RODE_MARK_RANGES, type RodeMark } from '../../lib/boat/gear';
 import { suggestMarkM } from '../../lib/boat/suggest';
 import { systemOf } from '../../lib/rode/lengths';
+import { SLACK_M } from '../../lib/units/units';
 import { Card } from '../../ui/Card';
 import { QuantityField } from '../../ui/QuantityField';
 import { rodeFieldProps } from '../rode/words';
@@ -23,6 +24,11 @@ export function MarkEditor({ file: { boat, marks }, id }: GearEditorProps) {
   });
   const save = (fields: Form) => fleet.saveGear('marks', { ...fields, id, boatId: boat.id });
 
+  function taken(distanceM: number) {
+    const other = marks.find((mark) => mark.id !== id && Math.abs(mark.distanceM - distanceM) <= SLACK_M);
+    return other && t('boats.marks.taken', { label: other.label });
+  }
+
   return (
     <Editor what="marks" isNew={!saved} form={form} save={save} deletable={saved}>
       <Card>
@@ -39,6 +45,7 @@ export function MarkEditor({ file: { boat, marks }, id }: GearEditorProps) {
           name="distanceM"
           label={t('boats.marks.distance')}
           range={RODE_MARK_RANGES.distanceM}
+          objection={taken}
         />
       </Card>
     </Editor>

@@ -14,6 +14,11 @@ import { SounderPicture } from './SounderPicture';
 import { suggestionProps } from './useGearForm';
 import { dotted } from './words';
 
+/** A slip here would add water that is not there to every plan. */
+function belowKeel(depthM: number, { draftM }: BoatForm): string | undefined {
+  return draftM !== null && depthM > draftM ? t('boats.belowKeel') : undefined;
+}
+
 /** The fields that are suggested from length and draft until the skipper gives their own. */
 export function SuggestedCards({ form: { control, setValue } }: { form: UseFormReturn<BoatForm> }) {
   const lengthUnit = useUnit();
@@ -37,6 +42,7 @@ export function SuggestedCards({ form: { control, setValue } }: { form: UseFormR
       unit={unit}
       range={BOAT_RANGES[name]}
       mostDecimals={name === 'dispKg' ? 0 : isSuggested(name) && lengthUnit === 'ft' ? 1 : 2}
+      objection={name === 'sounderOffsetM' ? belowKeel : undefined}
       onTyped={(value) => setSuggested(name, value === null)}
     />
   );

@@ -26,7 +26,7 @@ export function formatSize(part: RodePart, mm: number): string {
 }
 
 export function describeHull({ loaM, draftM }: Boat, unit: LengthUnit): string {
-  return t('boats.hull', { loa: formatQuantity(loaM, unit, 1), draft: formatQuantity(draftM, unit, 1) });
+  return t('boats.hull', { loa: formatQuantity(loaM, unit, 1), draft: formatQuantity(draftM, unit, 2) });
 }
 
 export function describeAnchor({ type, massKg, sizeIndex }: Anchor, unit: LengthUnit): string {

@@ -2,6 +2,7 @@ import { useApp } from '../../hooks/useApp';
 import { useLive } from '../../hooks/useLive';
 import { t } from '../../i18n';
 import { formatDuration, formatPercent } from '../../i18n/format';
+import { spacedCode } from '../../lib/crew/code';
 import { mistimedByMs } from '../../lib/crew/news';
 import { isEnding, type CrewWord } from '../../lib/crew/status';
 import { BATTERY_PERCENTS } from '../../lib/watch/limits';
@@ -39,6 +40,7 @@ function isLow({ level, charging }: Battery): boolean {
 export function CrewNotes({ word }: { word: CrewWord }) {
   const { crew, services } = useApp();
   const mistimedMs = useFollowing(mistimedByMs);
+  const unheardCode = useFollowing(({ arrivedAt, code }) => arrivedAt === null && code);
   const battery = useFollowing(({ event }) => event?.battery);
   if (!crew.following.hasRelay)
     return <Note tone="warn" icon="bell-off-outline" text={t('crew.notes.noRelay')} />;
@@ -54,7 +56,14 @@ export function CrewNotes({ word }: { word: CrewWord }) {
           text={t('crew.notes.mistimed', { duration: formatDuration(mistimedMs) })}
         />
       )}
-      {mistimedMs === null && word === 'NO LINK' && <Note tone="warn" text={t('crew.notes.noLink')} />}
+      {mistimedMs === null && word === 'NO LINK' && (
+        <Note
+          tone="warn"
+          text={
+            unheardCode ? t('crew.join.notHeard', { code: spacedCode(unheardCode) }) : t('crew.notes.noLink')
+          }
+        />
+      )}
       {battery && isLow(battery) && (
         <Note
           tone="warn"

@@ -11,10 +11,19 @@ export function ShareNotes() {
   const code = useLive(sharing.view, ({ share }) => share?.code);
   const waiting = useLive(sharing.queue, (queue) => queue.filter(({ parcel }) => parcel.code === code));
   const failing = useLive(sharing.troubles, (all) => all);
+  const lapsed = useLive(sharing.lapsed, (is) => is);
   const troubles = [...failing, ...waiting.flatMap(({ parcel, failed }) => (failed ? parcel.to : []))];
   const unreached = troubles.includes('relay') || troubles.includes('gateway');
   return (
     <>
+      {lapsed && (
+        <Note
+          tone="warn"
+          icon="account-off-outline"
+          text={t('crew.share.lapsed')}
+          onDismiss={() => sharing.lapsed.setState(false)}
+        />
+      )}
       {unreached && <Note tone="danger" icon="account-alert" text={t('crew.share.trouble.relay')} />}
       {!unreached && waiting.some(({ parcel }) => parcel.to === 'gateway') && (
         <Note tone="warn" icon="clock-outline" text={t('crew.share.pending')} />

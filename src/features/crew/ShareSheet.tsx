@@ -53,13 +53,14 @@ export function ShareSheet() {
           </Rows>
         </Card>
       )}
+      {share && words && <InviteCard code={share.code} words={words} invite={invite} />}
       {share?.on.relay &&
         (ports.gateway ? (
           <SentAlerts alerts={share.alerts} />
         ) : (
           <Note tone="warn" text={t('crew.share.noGateway')} />
         ))}
-      {share && words && <InviteCard code={share.code} words={words} invite={invite} />}
+
       {share && (
         <Button
           small

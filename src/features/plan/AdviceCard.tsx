@@ -39,7 +39,9 @@ function describeAdvice(advice: Advice, scale: RodeScale): string {
       return t('plan.advice.sizedSnubber', { length, size });
     }
     case 'ropeOnRoller':
-      return t('plan.advice.ropeOnRoller', { length: formatRode(advice.ropeM, scale) });
+      return t('plan.advice.ropeOnRoller', {
+        length: formatRode(advice.ropeM, scale.unit === 'shot' ? { ...scale, unit } : scale),
+      });
     default:
       return t(`plan.advice.${advice.kind}`);
   }

@@ -3,16 +3,18 @@ import { StyleSheet } from 'react-native';
 import { useFrame } from '../../hooks/useFrame';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { t } from '../../i18n';
-import { distanceFigure, formatScope } from '../../i18n/format';
+import { distanceFigure, formatDistance, formatQuantity, formatScope } from '../../i18n/format';
+import { fenceTypeOf } from '../../lib/fence/berth';
 import { anchorsNeeded } from '../../lib/plan/conditions';
 import { scaleOf } from '../../lib/plan/input';
 import type { PlanResult } from '../../lib/plan/result';
 import type { Rig } from '../../lib/plan/rig';
 import type { RodeScale } from '../../lib/rode/lengths';
 import type { BoatFile } from '../../store/boatFile';
-import { space } from '../../theme/tokens';
+import { space, type } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
 import { nextToAdd } from '../boats/AddGearButton';
 import { dotted } from '../boats/words';
 import { formatRode, rodeFigure } from '../rode/words';
@@ -20,7 +22,7 @@ import { usePlanned } from './PlanContext';
 import { Readout } from './Readout';
 import { VerdictStrip } from './VerdictStrip';
 import { describeWarning } from './warningWords';
-import { gearName, placeOf } from './words';
+import { gearName, placeOf, roundedIn } from './words';
 
 /** The gear without which there is no plan at all. One anchor of two still makes one. */
 export function essentialGear(file: BoatFile): ReturnType<typeof nextToAdd> {
@@ -52,13 +54,31 @@ function readoutsOf(file: BoatFile, plan: PlanResult) {
     return rigs.map((rig, index) => ({
       ...payoutOf(rig, scale, rigs.length === 1),
       label: t(`plan.answer.${placeOf(index, rigs.length)}`),
-      under: dotted(gearName(rig), index < file.chosen.length && t('plan.answer.ownChoice')),
+      under: dotted(
+        gearName(rig),
+        index < file.chosen.length && t('plan.answer.ownChoice'),
+        // Marks that are far apart can ask for much more swinging room than she needs.
+        rig.planned.mark !== null &&
+          rig.planned.lengthM > 1.3 * rig.need.lengthM &&
+          t('plan.answer.wouldDo', {
+            length: formatRode(roundedIn('up', rig.need.lengthM, scale.lengthUnit), scale),
+          }),
+      ),
     }));
   }
   const label = t(input.conditions.mode === 'ball' ? 'plan.answer.ball' : 'plan.answer.only');
   if (swingRadiusM === null) return [{ label, value: '–', under: whatIsMissing(file, plan) }];
   const { value, unit } = distanceFigure(swingRadiusM, scale.lengthUnit);
   return [{ label, value, beside: unit, under: t('plan.answer.ballSum') }];
+}
+
+function roomOf({ input, swingRadiusM, clearanceLowM }: PlanResult): string {
+  if (swingRadiusM === null || clearanceLowM === null) return '';
+  const unit = scaleOf(input).lengthUnit;
+  return t(fenceTypeOf(input.conditions) === 'ring' ? 'plan.answer.depthOnly' : 'plan.answer.room', {
+    swing: formatDistance(swingRadiusM, unit),
+    clearance: formatQuantity(roundedIn('down', clearanceLowM, unit, 1), unit, 1),
+  });
 }
 
 /** It keeps its shape with no plan too, so that the fields under it stay still while a figure is retyped. */
@@ -76,6 +96,11 @@ export function AnswerCard({ onDetails }: { onDetails?: () => void }) {
           <Readout key={index} {...readout} label={isSqueezed ? undefined : label} size={size} />
         ))}
       </Row>
+      {size !== 'title' && !wide && (
+        <Text kind="caption" maxFontSizeMultiplier={1.3} style={styles.room}>
+          {roomOf(plan)}
+        </Text>
+      )}
       {!(isTight && isSqueezed) && <VerdictStrip plan={plan} onPress={onDetails} />}
     </Card>
   );
@@ -83,5 +108,11 @@ export function AnswerCard({ onDetails }: { onDetails?: () => void }) {
 
 const styles = StyleSheet.create({
   readouts: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  room: {
+    minHeight: type.caption.lineHeight,
+    marginTop: -space.md,
+    marginBottom: space.sm,
+    paddingHorizontal: space.lg,
+  },
   tight: { paddingVertical: space.sm },
 });

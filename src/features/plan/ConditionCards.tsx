@@ -9,6 +9,7 @@ import { SwitchRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Row';
 import { ChoiceEntry, NumberEntry, useEntry, type Wanted } from './EntryFields';
 import { ForecastButton } from './ForecastButton';
+import { OldEntriesNote } from './OldEntriesNote';
 
 export function ConditionCards({ boat, wanted }: { boat: Boat; wanted: Wanted }) {
   const { wind } = useApp().services;
@@ -18,6 +19,7 @@ export function ConditionCards({ boat, wanted }: { boat: Boat; wanted: Wanted })
   const number = { boatId, wanted };
   return (
     <>
+      <OldEntriesNote />
       <Card>
         <Row gap="md" align="flex-start">
           <NumberEntry {...number} name="depthM" hint={t(`plan.sounder.${boat.sounderRef}`)} />

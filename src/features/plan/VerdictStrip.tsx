@@ -12,7 +12,7 @@ import { Touchable } from '../../ui/Touchable';
 import { dotted } from '../boats/words';
 import { formatMargin, VERDICT_TONES } from './words';
 
-function summaryOf({ verdict, warnings, marginRatio }: PlanResult): string {
+export function summaryOf({ verdict, warnings, marginRatio }: PlanResult): string {
   const [worst] = warnings;
   const word = t(`plan.verdict.${verdict}`);
   if (verdict === 'invalid') return word;

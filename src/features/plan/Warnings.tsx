@@ -15,11 +15,7 @@ interface Props {
 
 export function Warnings({ warnings, scale, addGear }: Props) {
   return warnings.map((warning, index) => (
-    <Note
-      key={index}
-      tone={warning.kind === 'aground' ? 'danger' : VERDICT_TONES[severityOf(warning)]}
-      text={describeWarning(warning, scale)}
-    >
+    <Note key={index} tone={VERDICT_TONES[severityOf(warning)]} text={describeWarning(warning, scale)}>
       {warning.kind === 'missingGear' && addGear}
     </Note>
   ));

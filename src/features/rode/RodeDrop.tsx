@@ -11,11 +11,13 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Choice } from '../../ui/Choice';
 import { EmptyState } from '../../ui/EmptyState';
+import { Note } from '../../ui/Note';
 import { Scroller } from '../../ui/Page';
 import { Screen } from '../../ui/Screen';
 import { ArmingButton } from '../arming/ArmingButton';
 import { ArmingCards, ArmingPlot } from '../arming/ArmingCards';
-import { gearName, placeOf } from '../plan/words';
+import { summaryOf } from '../plan/VerdictStrip';
+import { gearName, placeOf, VERDICT_TONES } from '../plan/words';
 import { DropFigures } from './DropFigures';
 import { PayoutCard } from './PayoutCard';
 import { SideViewCard } from './SideViewCard';
@@ -64,6 +66,8 @@ export function RodeDrop({ file, onBack, onArmed }: Props) {
       )}
     </SideViewCard>
   );
+  const worst = dropped.warnings.find(({ kind }) => kind !== 'badInput');
+  const warning = worst && <Note small tone={VERDICT_TONES[dropped.verdict]} text={summaryOf(dropped)} />;
   const aside = (
     <Scroller contentContainerStyle={styles.aside}>
       {sideView}
@@ -79,7 +83,7 @@ export function RodeDrop({ file, onBack, onArmed }: Props) {
       subtitle={planned && rigs.length === 1 ? gearName(planned) : file.boat.name}
       onBack={onBack}
       aside={aside}
-      footer={<ArmingButton arming={arming} />}
+      footer={<ArmingButton arming={arming} warning={warning} />}
     >
       {!wide && sideView}
       {rigs.map((rig, index) => (

@@ -11,6 +11,7 @@ import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useConfirm } from '../../ui/useConfirm';
+import { useCrewCaveat } from '../crew/useCrewCaveat';
 
 const MUTE_WIDTH = { flex: 3 };
 
@@ -31,6 +32,7 @@ function Muted({ until, ringsAgain }: { until: number; ringsAgain: boolean }) {
 export function WatchActions() {
   const { watch, overlays, runtime } = useApp();
   const confirm = useConfirm();
+  const withCaveat = useCrewCaveat();
   const state = useWatch((view) => stateOf(view.watch, runtime.phone.clock.now()));
   const againAt = useWatch((view) => view.watch && ringsAgainAt(view.watch));
   // This mute runs its full time even when she swings clear, and would cover her swinging back.
@@ -44,7 +46,7 @@ export function WatchActions() {
   }, [overlays, seen]);
 
   async function disarm() {
-    const words = { title: t('watch.disarm.title'), text: t('watch.disarm.text') };
+    const words = { title: t('watch.disarm.title'), text: withCaveat(t('watch.disarm.text')) };
     if (await confirm({ ...words, yes: t('watch.disarm.yes'), no: t('watch.disarm.no') })) watch.disarm();
   }
 

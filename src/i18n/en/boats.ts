@@ -24,6 +24,7 @@ export const boats = {
   none: 'None',
   otherSize: 'Other',
   inches: '%{inches}"',
+  belowKeel: 'The transducer cannot be deeper than her draft.',
   badName: 'Enter a name of up to %{most} characters.',
   inUse: 'The armed watch is using %{name}. Disarm before deleting. Edits here do not move the fence.',
   unsaved: {
@@ -158,6 +159,7 @@ export const boats = {
     label: 'Name',
     labelHint: 'As you would call it on deck: “Red”, “Two blue”.',
     distance: 'From the anchor',
+    taken: '%{label} is at this length already.',
     delete: 'Delete this mark',
     deleteTitle: 'Delete this mark?',
     deleteText: '%{name} will be deleted.',

@@ -48,5 +48,6 @@ export const field = {
   empty: 'Enter a number from %{min} to %{max}.',
   notANumber: 'That is not a number. Enter one from %{min} to %{max}.',
   wrongUnit: 'That unit does not fit here. Enter %{min} to %{max}.',
+  meant: 'I meant %{text} %{unit}',
   outOfRange: 'Must be from %{min} to %{max}.',
 };

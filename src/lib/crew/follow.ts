@@ -1,7 +1,8 @@
+import { MUTE_MS } from '../watch/limits';
 import { isSameAlert, wakes, type Alert, type AlertKind, type PushAlert } from './alerts';
 import type { CrewEvent } from './event';
 import { atTime, isLinkLost, isNews, withInvited, withRelayed } from './news';
-import { hasEnded } from './status';
+import { hasEnded, isEnding } from './status';
 import { unpassed, type CrewSubscription, type Entry } from './subscription';
 
 const NO_LINK_REPEAT_MS = 300_000;
@@ -62,6 +63,23 @@ function checkLink(subscription: CrewSubscription, now: number): Hearing {
   return { subscription: { ...subscription, history, noLinkChimedAt }, chime: isDue ? 'noLink' : null };
 }
 
+/** Fresh news ends a pause in sharing, and a silence that has run its time while the danger still holds. */
+function reopened(subscription: CrewSubscription, event: CrewEvent): CrewSubscription {
+  if (isEnding(event.word)) return subscription;
+  const { awakeAt, silencedAt } = subscription;
+  const paused = unpassed(subscription, 'stopped');
+  const isOver = silencedAt !== null && awakeAt - silencedAt >= MUTE_MS;
+  if (!paused && !isOver) return subscription;
+
+  const holds = (entry: Entry) =>
+    event.alerts.some((alert) => isSameAlert(alert, entry) && alert.passedAt === null);
+  const history = subscription.history.map((entry) => {
+    if (entry === paused && event.sentAt >= entry.at) return { ...entry, passedAt: event.sentAt };
+    return isOver && wakes(entry.kind) && holds(entry) ? { ...entry, ringing: true } : entry;
+  });
+  return { ...subscription, history, silencedAt: isOver ? null : silencedAt };
+}
+
 /** The crew phone's engine: a pure function of what it knew, what has come and the time. */
 export function hear(before: CrewSubscription, tidings: Tidings, now: number): Hearing {
   const subscription = atTime(before, now);
@@ -78,5 +96,5 @@ export function hear(before: CrewSubscription, tidings: Tidings, now: number): H
   if (type === 'invite') return { subscription: withInvited(subscription, event, now), chime: null };
   const wasOverOnJoining = ({ passedAt }: Alert) =>
     subscription.arrivedAt === null && passedAt !== null && passedAt < subscription.joinedAt;
-  return takeAlerts(withRelayed(subscription, event, now), event.alerts, wasOverOnJoining);
+  return takeAlerts(reopened(withRelayed(subscription, event, now), event), event.alerts, wasOverOnJoining);
 }

@@ -19,6 +19,7 @@ export function atTime(before: CrewSubscription, now: number): CrewSubscription 
     arrivedAt: shifted(before.arrivedAt),
     firstArrivedAt: shifted(before.firstArrivedAt),
     noLinkChimedAt: shifted(before.noLinkChimedAt),
+    silencedAt: shifted(before.silencedAt),
   };
 }
 

@@ -30,6 +30,7 @@ export const subscriptionSchema = z.object({
   /** How far ahead of this one the boat's clock is known to be. */
   leadMs: z.number(),
   noLinkChimedAt: z.number().nullable(),
+  silencedAt: z.number().nullable(),
   history: z.array(entrySchema),
 });
 export type CrewSubscription = z.infer<typeof subscriptionSchema>;
@@ -46,6 +47,7 @@ export function subscribed(code: string, keyHash: string, now: number): CrewSubs
     firstArrivedAt: null,
     leadMs: 0,
     noLinkChimedAt: null,
+    silencedAt: null,
     history: [{ kind: 'joined', at: now, passedAt: null, heardAt: now, ringing: false }],
   };
 }

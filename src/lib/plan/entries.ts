@@ -37,3 +37,11 @@ export function conditionsOf(entries: Entries): Conditions {
     tideFallM: entries.tideFallM ?? 0,
   };
 }
+
+/** By now the tide has turned. */
+const STALE_MS = 6 * 3_600_000;
+
+/** The age of entries that belong to an earlier anchorage; null while they are tonight's. */
+export function staleForMs(enteredAt: number | null, now: number): number | null {
+  return enteredAt !== null && now - enteredAt > STALE_MS ? now - enteredAt : null;
+}

@@ -68,7 +68,7 @@ export function checkRode(rode: Rode, input: PlanInput, working: Working, report
   const warnings = [
     ...reachWarnings(figures, input, heightM),
     ...payoutWarnings(figures, plannedM, heightM),
-    ...angleWarnings(figures, working),
+    ...angleWarnings(figures, plannedM, working),
     ...strengthWarnings(figures, working),
     ...lockerWarnings(figures, input.boat.lockerM3),
   ];
@@ -96,12 +96,12 @@ function payoutWarnings(figures: RodeFigures, plannedM: number, heightM: number)
   return wouldHelp ? [{ kind: 'shortScope', rode, scope, neededScope: need.scope, letOutToM }] : [];
 }
 
-function angleWarnings({ rode, catenary }: RodeFigures, working: Working): Warning[] {
+function angleWarnings({ rode, catenary }: RodeFigures, plannedM: number, working: Working): Warning[] {
   const angleDeg = catenary.anchorAngleDeg;
   if (catenary.regime === 'hanging' || angleDeg <= STEEP_DEG) return [];
   // Rounding may fall short by the slack, and the cure must still cure.
   const cureM = lengthForAngleM(rode, working.highHeightM, pullN(working), STEEP_DEG) + 2 * SLACK_M;
-  const letOutToM = isLongEnough(rode, cureM) ? cureM : null;
+  const letOutToM = isLongEnough(rode, cureM) ? Math.max(cureM, plannedM) : null;
   return [{ kind: angleDeg < LIFTING_DEG ? 'steepPull' : 'liftsAnchor', rode, angleDeg, letOutToM }];
 }
 

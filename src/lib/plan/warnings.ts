@@ -53,6 +53,7 @@ export type Verdict = (typeof VERDICTS)[number];
 /** The best that a plan with each warning can be called. */
 const CEILINGS: Record<Warning['kind'], Verdict> = {
   badInput: 'invalid',
+  aground: 'inadequate',
   hangingClear: 'inadequate',
   noMargin: 'inadequate',
   liftsAnchor: 'inadequate',
@@ -60,7 +61,6 @@ const CEILINGS: Record<Warning['kind'], Verdict> = {
   missingGear: 'missingGear',
   mooringUnverified: 'unverified',
   thinMargin: 'thin',
-  aground: 'caution',
   lowClearance: 'caution',
   noPennant: 'caution',
   wrongBottom: 'caution',

@@ -93,7 +93,7 @@ export function createFollowing(runtime: Runtime, ports: CrewPorts): Following {
     const { subscription } = view.getState();
     if (!subscription) return;
     const history = subscription.history.map((entry) => ({ ...entry, ringing: false }));
-    carryOut({ subscription: { ...subscription, history }, chime: null });
+    carryOut({ subscription: { ...subscription, history, silencedAt: phone.clock.now() }, chime: null });
   }
 
   const ready = records.load(SUBSCRIPTION).then((stored) => {

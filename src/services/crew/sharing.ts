@@ -17,6 +17,8 @@ import { createTroubles } from './troubles';
 export interface Sharing {
   view: ShareKeeper['state'];
   invite: StoreApi<string | null>;
+  /** The last watch was shared, and its crew have not been invited to another. */
+  lapsed: StoreApi<boolean>;
   queue: StoreApi<Queued[]>;
   troubles: StoreApi<ShareTrouble[]>;
   ready: Promise<void>;
@@ -39,6 +41,8 @@ export function createSharing(runtime: Runtime, runner: WatchRunner, ports: Crew
   const outbox = createOutbox(runtime.records, errands, ports);
   const broadcast = createBroadcast({ clock, ports, errands, keeper, outbox, troubles, armed });
   const invite = createStore<string | null>(() => null);
+
+  const lapsed = createStore(() => false);
 
   const inviting = errands.open(async () => {
     const watch = armed();
@@ -66,6 +70,7 @@ export function createSharing(runtime: Runtime, runner: WatchRunner, ports: Crew
   function finish(ending: Ending, watch: Watch | null) {
     const { share } = keeper.state.getState();
     for (const target of TARGETS) if (share?.on[target]) broadcast.end(share, target, ending, watch);
+    if (ending === 'disarmed' && isShared(share)) lapsed.setState(true);
     setFollowing(false);
     inviting.cancel();
     invite.setState(null);
@@ -85,6 +90,7 @@ export function createSharing(runtime: Runtime, runner: WatchRunner, ports: Crew
   return {
     view: keeper.state,
     invite,
+    lapsed,
     queue: outbox.queue,
     troubles: troubles.failing,
     ready: restore(),
@@ -97,6 +103,7 @@ export function createSharing(runtime: Runtime, runner: WatchRunner, ports: Crew
     setTarget(target, on) {
       const { share } = keeper.state.getState();
       if (!share || !ports[target] || share.on[target] === on) return;
+      lapsed.setState(false);
       if (on) broadcast.begin(share, target);
       else broadcast.end(share, target, 'stopped', armed());
       const switches = { on: { ...share.on, [target]: on } };

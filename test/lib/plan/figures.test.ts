@@ -68,7 +68,7 @@ describe('depth', () => {
   test('a tide that dries is not good, and the roller stays above the seabed', () => {
     const result = plan({ tideFallM: 12 });
     expect(result.warnings).toEqual([{ kind: 'aground', clearanceM: -9.5, deeperByM: 10 }]);
-    expect(result.verdict).toBe('caution');
+    expect(result.verdict).toBe('inadequate');
     expect(result.swingRadiusM).toBeCloseTo(Math.sqrt(400 - 1) + 10, 9);
   });
 
