@@ -37,11 +37,7 @@ export async function createTrial(servicesFor: (phone: Phone) => Services) {
   function launch(relayed: boolean) {
     const { crew, ...services } = servicesFor(handset.launch());
     const run = startApp({ ...services, crew: relayed ? network.connect(crew) : { ...crew, ...NO_RELAY } });
-    void run.app.ready.then(() => {
-      run.app.watch.view.subscribe(({ watch }, before) => {
-        if (watch && watch.id !== before.watch?.id) sea.makeFast(watch.berth);
-      });
-    });
+    run.app.watch.onArmed((berth) => sea.makeFast(berth));
     return run;
   }
 

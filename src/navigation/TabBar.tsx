@@ -11,6 +11,7 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { usePreloadedTabs } from './usePreloadedTabs';
+import { useShowWatchOnArming } from './useShowWatchOnArming';
 
 const ICONS = {
   Boats: 'sail-boat',
@@ -36,6 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { card, border, accent } = usePalette();
   const { wide } = useFrame();
   usePreloadedTabs(navigation);
+  useShowWatchOnArming(navigation);
   return (
     <View
       role="tablist"

@@ -66,11 +66,10 @@ export function createFleet({ records, phone }: Runtime, watch: WatchRunner): Fl
 
   const ready = Promise.all([records.loadAll(BOAT), planning.ready, watch.ready]).then(([saved]) => {
     files.setState(Object.fromEntries(saved.map((file) => [file.boat.id, file])));
-    watch.view.subscribe(({ watch: armed }, before) => {
-      // The watch holds the pay-out now, and the next anchorage starts from its own plan.
-      const boat = armed?.id === before.watch?.id ? null : armed?.berth.boat;
-      if (boat) change(boat.id, () => NOTHING_DOWN);
-    });
+  });
+  // The watch holds the pay-out now, and the next anchorage starts from its own plan.
+  watch.onArmed(({ boat }) => {
+    if (boat) change(boat.id, () => NOTHING_DOWN);
   });
 
   return {

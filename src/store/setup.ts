@@ -64,8 +64,8 @@ export function createSetup({ records, phone, noticeSlot }: Runtime, watch: Watc
   });
 
   const ready = Promise.all([setup.ready, watch.ready]).then(() => {
-    watch.view.subscribe(({ watch: armed, berth }, before) => {
-      if (armed && armed.id !== before.watch?.id) setup.setState({ ...UNMARKED, sector: null });
+    watch.onArmed(() => setup.setState({ ...UNMARKED, sector: null }));
+    watch.view.subscribe(({ berth }, before) => {
       if (berth && berth !== before.berth) rememberTolerance(setup, berth, berth.toleranceM);
     });
   });

@@ -26,13 +26,12 @@ import { useDrop } from './useDrop';
 interface Props {
   file: BoatFile;
   onBack: () => void;
-  onArmed: () => void;
 }
 
-export function RodeDrop({ file, onBack, onArmed }: Props) {
+export function RodeDrop({ file, onBack }: Props) {
   const { fleet } = useApp();
   const { wide } = useFrame();
-  const { plan, dropped, refusals, canArm, arming } = useDrop(file, onArmed);
+  const { plan, dropped, refusals, canArm, arming } = useDrop(file, onBack);
   const [picked, setPicked] = useState(0);
   const { rigs } = plan;
   const title = t(arming.type === 'ball' ? 'rode.mooring' : 'rode.title');

@@ -59,8 +59,8 @@ export function useDrop(file: BoatFile, onArmed: () => void) {
   });
   useEffect(
     () =>
-      watch.view.subscribe(({ berth }, before) => {
-        if (berth?.planId === planId && before.berth?.planId !== planId) finish();
+      watch.onArmed((berth) => {
+        if (berth.planId === planId) finish();
       }),
     [watch, planId],
   );

@@ -10,8 +10,9 @@ import { NO_GPS_MS } from '../../lib/watch/limits';
 import { logged, type Edit, type LogEntry } from '../../lib/watch/log';
 import { fixAgeMs } from '../../lib/watch/status';
 import type { Watch } from '../../lib/watch/watch';
+import type { Stop } from '../ports';
 import type { Runtime } from '../runtime';
-import { createSwitch, isolated, listening } from '../runtime/signal';
+import { createSignal, createSwitch, isolated, listening } from '../runtime/signal';
 import { createAnnouncer, SIREN_NOTICE } from './announcer';
 import { createArchive } from './archive';
 import { createHeldNotices } from './heldNotices';
@@ -36,6 +37,8 @@ export interface WatchRunner {
   /** Starts a watch, and a track, at a new berth. */
   arm: (berth: Berth) => void;
   rearm: () => void;
+  /** The skipper has armed or re-armed. A watch that comes back at launch does not count. */
+  onArmed: (listener: (berth: Berth) => void) => Stop;
   edit: (edit: Edit, berth: Berth) => void;
   mute: () => void;
   disarm: () => void;
@@ -59,6 +62,7 @@ export function createWatchRunner(runtime: Runtime): WatchRunner {
   const careForPhone = createPhoneCare(runtime, (battery) => send({ type: 'battery', battery }));
   const lostWatch = createLostWatch(runtime);
   const take = (fix: Fix) => send({ type: 'fix', fix });
+  const armings = createSignal<Berth>();
   let takenAt: number | null = null;
   let silentMinutes = 0;
   let historyIsBack = false;
@@ -128,6 +132,7 @@ export function createWatchRunner(runtime: Runtime): WatchRunner {
     armedSinceLaunch = true;
     const now = phone.clock.now();
     begin(arm(isolated(phone.newId) ?? String(now), berth, now), track);
+    armings.emit(berth);
   }
 
   async function restoreWatch() {
@@ -166,6 +171,7 @@ export function createWatchRunner(runtime: Runtime): WatchRunner {
     view,
     ready: restoreWatch().then(restoreHistory),
     take,
+    onArmed: armings.on,
     arm: (berth) => armAt(berth, NO_TRACK),
     rearm() {
       const { watch, berth, track } = view.getState();
