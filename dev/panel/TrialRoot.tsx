@@ -61,7 +61,10 @@ export function TrialRoot({ trial }: { trial: Trial }) {
             </Fill>
           </Fill>
           {open && (
-            <View role="complementary" style={[surface, roomy ? styles.beside : StyleSheet.absoluteFill]}>
+            <SafeAreaView
+              role="complementary"
+              style={[surface, roomy ? styles.beside : StyleSheet.absoluteFill]}
+            >
               <PageHead
                 title="Trial panel"
                 end={
@@ -79,7 +82,7 @@ export function TrialRoot({ trial }: { trial: Trial }) {
                 <PlanningCard trial={trial} />
                 <PhoneCards trial={trial} />
               </PageBody>
-            </View>
+            </SafeAreaView>
           )}
         </SafeAreaView>
       </SafeAreaProvider>

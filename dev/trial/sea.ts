@@ -66,7 +66,10 @@ export function createSea(handset: Handset) {
       if (source === 'boat') handset.deliver([fixOn(boat, now)]);
       else if (source === 'track') handset.deliver(trackFixes(now));
       // A browser reports only when it has moved, where a phone's receiver reports every second.
-      else if (source === 'device' && deviceFix) handset.deliver([{ ...deviceFix, at: now }]);
+      else if (source === 'device' && deviceFix) {
+        handset.deliver([{ ...deviceFix, at: now }]);
+        if (process.env.EXPO_OS !== 'web') deviceFix = null;
+      }
     },
 
     setSource: (source: Source) => state.setState({ source, remark: '' }),

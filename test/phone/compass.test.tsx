@@ -1,6 +1,7 @@
 import { phoneOn, settle } from './libraries';
 
 import { watchHeadingAsync } from 'expo-location';
+import { Dimensions } from 'react-native';
 
 const listener = jest.fn();
 
@@ -45,5 +46,13 @@ test('a compass that cannot start reads as unknown', async () => {
   watchHeadingAsync.mockRejectedValue(new Error('no permission'));
   compass.watch(listener);
   await settle();
+  expect(listener.mock.calls).toEqual([[null]]);
+});
+
+test('on its side the phone gives no heading, rather than one that is 90° out', () => {
+  compass.watch(listener);
+  const screen = jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 844, height: 390 });
+  point(45);
+  screen.mockRestore();
   expect(listener.mock.calls).toEqual([[null]]);
 });

@@ -35,7 +35,8 @@ test('the screen is held and let go under one tag', async () => {
   await phone.keepScreenAwake(true);
   expect(activateKeepAwakeAsync.mock.calls).toEqual([['anchor-watch']]);
   await phone.keepScreenAwake(false);
-  expect(deactivateKeepAwake.mock.calls).toEqual([['anchor-watch']]);
+  expect(deactivateKeepAwake.mock.calls).toEqual([['anchor-watch'], ['anchor-watch']]);
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
 });
 
 test('records go to AsyncStorage, and ids are random UUIDs', () => {

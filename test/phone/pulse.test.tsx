@@ -1,6 +1,6 @@
 import { phoneOn, players } from './libraries';
 
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { setAudioModeAsync } from 'expo-audio';
 
 const tick = jest.fn();
 
@@ -18,7 +18,7 @@ function reportStatus() {
 
 afterEach(() => jest.useRealTimers());
 
-test('iOS ticks from one timer however often it is turned on, and plays no silence', async () => {
+test('iOS ticks from one timer however often it is turned on, and plays silence only once for each start', async () => {
   const pulse = pulseOn('ios');
   jest.useFakeTimers();
   for (let asked = 0; asked < 5; asked++) {
@@ -32,7 +32,7 @@ test('iOS ticks from one timer however often it is turned on, and plays no silen
   await pulse.setOn(true);
   jest.advanceTimersByTime(1000);
   expect(tick).toHaveBeenCalledTimes(4);
-  expect(createAudioPlayer).not.toHaveBeenCalledWith('silence', expect.anything());
+  expect([players.silence.play.mock.calls.length, players.silence.loop]).toEqual([2, undefined]);
 });
 
 test('Android ticks on each report of a silent loop, and sets the audio mode once', async () => {

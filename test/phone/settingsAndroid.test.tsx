@@ -3,7 +3,7 @@ import { GRANTED, REFUSED, settingsOn, SIREN_CHANNEL, UNASKED } from './permissi
 import { isBatteryOptimizationEnabledAsync } from 'expo-battery';
 import { startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
-import { checkDndAccess, setVolume } from 'react-native-volume-manager';
+import { checkDndAccess, getVolume, setVolume } from 'react-native-volume-manager';
 
 const { getPermissionsAsync, setNotificationChannelAsync: declareChannel } = Notifications;
 
@@ -84,7 +84,12 @@ test.each([
   expect(ask).toHaveBeenCalledTimes(1);
 });
 
-test('the media volume is turned right up, in sight', async () => {
+test('the lower of media and alarm volume counts, and both are turned right up', async () => {
+  getVolume.mockResolvedValue({ volume: 0.8, alarm: 0.2 });
+  expect((await settings.read()).volume).toBe(0.2);
   await settings.repair('volume');
-  expect(setVolume).toHaveBeenCalledWith(1, { type: 'music', showUI: true });
+  expect(setVolume.mock.calls).toEqual([
+    [1, { type: 'music' }],
+    [1, { type: 'alarm' }],
+  ]);
 });

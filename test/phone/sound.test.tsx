@@ -1,6 +1,7 @@
 import { phoneOn, players, stall } from './libraries';
 
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { setVolume } from 'react-native-volume-manager';
 
 let sound;
 beforeEach(() => {
@@ -57,4 +58,29 @@ test('the chime plays from its start at its own volume, which never lowers the s
   expect(players.chime).toMatchObject({ playing: true, volume: 0.3 });
   expect(players.siren).toMatchObject({ playing: false, volume: 1 });
   expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
+});
+
+const report = (player, status) => player.addListener.mock.calls.forEach(([, listener]) => listener(status));
+
+test('a muted siren that the system starts again is stopped', async () => {
+  await sound.setSiren(true);
+  await sound.setSiren(false);
+  players.siren.play();
+  report(players.siren, { playing: true });
+  expect(players.siren.playing).toBe(false);
+});
+
+test('a failure in playback is reported by the next call, which loads the siren again', async () => {
+  await sound.setSiren(true);
+  report(players.siren, { playing: false, error: 'No decoder' });
+  await expect(sound.setSiren(true)).rejects.toThrow('No decoder');
+  await sound.setSiren(true);
+  expect(players.siren.replace.mock.calls).toEqual([['siren']]);
+});
+
+test('on Android the siren turns the volume up as it starts, and then leaves it to the skipper', async () => {
+  ({ sound } = phoneOn('android'));
+  await sound.setSiren(true);
+  await sound.setSiren(true);
+  expect(setVolume.mock.calls.filter(([, { type }]) => type === 'music')).toEqual([[1, { type: 'music' }]]);
 });

@@ -55,11 +55,11 @@ test('a battery that runs down rings within a minute', async () => {
   expect([app.system().siren, app.status()]).toEqual([true, 'SAFE']);
 });
 
-test('the sound test rings as a drag would, for 8 s', async () => {
+test('the sound test rings for 8 s, with a notice that cannot pass for it', async () => {
   const app = await aboard();
   createSoundTest(app.runtime).set(true);
   await app.pass(7);
-  expect(app.system()).toMatchObject({ siren: true, vibrating: true, tray: [{ tone: 'siren' }] });
+  expect(app.system()).toMatchObject({ siren: true, vibrating: true, tray: [{ tone: 'chime' }] });
   await app.pass(1);
   expect([app.system().siren, app.showing()]).toEqual([false, []]);
 });

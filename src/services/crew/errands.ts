@@ -1,6 +1,6 @@
 import type { Clock } from '../ports';
-import { attempt, RETRY_MS } from '../runtime/outputs';
-import { createSignal, createSwitch, listening } from '../runtime/signal';
+import { RETRY_MS } from '../runtime/outputs';
+import { attempt, createSignal, createSwitch, listening } from '../runtime/signal';
 
 /** Slower than this is no longer pending: it is not getting through. */
 const PATIENCE_MS = 30_000;

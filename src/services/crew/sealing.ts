@@ -4,7 +4,7 @@ import type { Credentials } from '../../lib/crew/code';
 import { FORMAT_VERSION, wrap } from '../../lib/crew/envelope';
 import type { CrewEvent } from '../../lib/crew/event';
 import { readEvent, writeEvent } from '../../lib/crew/wire';
-import { attempt } from '../runtime/outputs';
+import { attempt } from '../runtime/signal';
 import type { Cipher } from './ports';
 
 /** All that is needed to seal or open one watch's events. */

@@ -1,4 +1,5 @@
 import { watchHeadingAsync, type LocationHeadingObject } from 'expo-location';
+import { Dimensions } from 'react-native';
 
 import { normalDeg } from '../../lib/geo/angle';
 import type { Compass, Stop } from '../ports';
@@ -6,7 +7,9 @@ import { createListeners } from './listeners';
 
 /** Exactly −1 is "unknown". Android gives other negatives where the variation is westerly. */
 function headingDegOf({ trueHeading }: LocationHeadingObject): number | null {
-  return trueHeading === -1 ? null : normalDeg(trueHeading);
+  // The heading is of the phone's top edge, and on its side nothing here says which way that lies.
+  const { width, height } = Dimensions.get('screen');
+  return trueHeading === -1 || width > height ? null : normalDeg(trueHeading);
 }
 
 function startSensor(tell: (headingDeg: number | null) => void): Stop {

@@ -18,6 +18,7 @@ import { iosSettings } from './settingsIos';
 import { createSound } from './sound';
 import { androidTone, iosTone } from './tones';
 import { setVibrating } from './vibration';
+import { turnVolumeUp } from './volume';
 
 /** Call it once, as the bundle loads: a location task that is not defined by then is unregistered. */
 export function createPhone(): Phone {
@@ -27,7 +28,7 @@ export function createPhone(): Phone {
     pulse: android ? createAndroidPulse() : createIosPulse(),
     location: createLocation(android ? androidLocation : iosLocation),
     compass: createCompass(),
-    sound: createSound(),
+    sound: createSound(android ? turnVolumeUp : undefined),
     notices: createNotices(android ? androidTone : iosTone),
     settings: createSettings(android ? androidSettings : iosSettings),
     storage: AsyncStorage,

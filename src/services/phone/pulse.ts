@@ -7,17 +7,20 @@ import { createListeners } from './listeners';
 /** Background location keeps an iPhone's timers running. */
 export function createIosPulse(): Pulse {
   const listeners = createListeners();
+  const primer = createPlayer(silenceWav);
   let stop: Stop | undefined;
 
   return {
-    setOn(on) {
-      if (on) {
-        stop ??= clock.everySecond(listeners.tell);
-      } else {
+    async setOn(on) {
+      if (!on) {
         stop?.();
         stop = undefined;
+      } else if (!stop) {
+        stop = clock.everySecond(listeners.tell);
+        // iOS may refuse an app's first sound if it comes from the background, as it would after a relaunch.
+        await Promise.all([allowBackgroundAudio(), primer.seekTo(0)]);
+        primer.play();
       }
-      return Promise.resolve();
     },
     onTick: listeners.add,
   };

@@ -2,7 +2,7 @@ import * as SecureStore from 'expo-secure-store';
 
 import type { SecretStore } from '../crew/ports';
 
-/** The default cannot be read while the phone is locked, which is when the system relaunches a watch. */
+/** The default cannot be read while the phone is locked, as it is for most of a watch. */
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secrets: SecretStore = {

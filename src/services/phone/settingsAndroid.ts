@@ -2,18 +2,13 @@ import { isBatteryOptimizationEnabledAsync } from 'expo-battery';
 import Constants from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
-import type * as VolumeManager from 'react-native-volume-manager';
 
 import type { SettingsDriver } from './settings';
 import { declareChannel } from './tones';
+import { lowestVolume, turnVolumeUp, volumeManager } from './volume';
 
 /** INTERRUPTION_FILTER_NONE: the Do Not Disturb that lets nothing through. */
 const TOTAL_SILENCE = 3;
-
-function volumeManager(): typeof VolumeManager {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would throw on iOS, where it is not linked
-  return require('react-native-volume-manager') as typeof VolumeManager;
-}
 
 function isAudible({ importance, sound }: Notifications.NotificationChannel): boolean {
   return importance >= Notifications.AndroidImportance.DEFAULT && sound !== null;
@@ -51,7 +46,7 @@ async function repairDoNotDisturb(): Promise<unknown> {
 const REPAIRS = {
   locationOn: () => startActivityAsync(ActivityAction.LOCATION_SOURCE_SETTINGS),
   notifications: repairNotifications,
-  volume: () => volumeManager().setVolume(1, { type: 'music', showUI: true }),
+  volume: turnVolumeUp,
   exactAlarms: () => Notifications.requestExactAlarmPermissionsAsync(),
   doNotDisturb: repairDoNotDisturb,
   batteryOptimised: () => startActivityAsync(ActivityAction.IGNORE_BATTERY_OPTIMIZATION_SETTINGS),
@@ -60,12 +55,12 @@ const REPAIRS = {
 
 export const androidSettings: SettingsDriver = {
   async read() {
-    const [{ status, android }, siren, exactAlarms, { volume }, batteryOptimised] = await Promise.all([
+    const [{ status, android }, siren, exactAlarms, volume, batteryOptimised] = await Promise.all([
       Notifications.getPermissionsAsync(),
       // Declaring it again is what takes up Do Not Disturb access granted since.
       declareChannel('siren'),
       Notifications.getExactAlarmPermissionsAsync(),
-      volumeManager().getVolume(),
+      lowestVolume(),
       isBatteryOptimizationEnabledAsync(),
     ]);
     return {

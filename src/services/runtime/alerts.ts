@@ -1,7 +1,7 @@
 import type { Phone, Stop } from '../ports';
 import type { Heartbeat } from './heartbeat';
-import { attempt, RETRY_MS, type Outputs } from './outputs';
-import { createSignal, createSwitch, isolated } from './signal';
+import { RETRY_MS, type Outputs } from './outputs';
+import { attempt, createSignal, createSwitch, isolated } from './signal';
 
 /** A notice's sound lasts under 30 s, and may be the only way left to make a noise. */
 export const REPEAT_MS = 30_000;

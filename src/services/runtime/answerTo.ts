@@ -1,6 +1,5 @@
 import type { Clock } from '../ports';
-import { attempt } from './outputs';
-import { listening } from './signal';
+import { attempt, listening } from './signal';
 
 const TRIES = 3;
 /** Counted in ticks, so that a frozen app or a changed clock does not use up the wait. */

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Fix, RawFix } from '../../lib/watch/fix';
-import { isStale, validFix } from '../../lib/watch/intake';
+import { isStale, markingFitness, validFix } from '../../lib/watch/intake';
 import type { LocationMode, Phone, Stop } from '../ports';
 import type { Outputs } from './outputs';
 import { createSignal, listening } from './signal';
@@ -17,6 +17,8 @@ export interface Gps {
   need: (mode: Exclude<LocationMode, 'off'>) => Stop;
   onFix: (listener: (fix: Fix) => void) => Stop;
   newest: StoreApi<Arrival | null>;
+  /** The newest fix, unless it is too old to mark or arm by. */
+  freshFix: () => Fix | null;
   /** Tells the system the mode again: after a long silence, a new permission or a launch. */
   restart: () => void;
 }
@@ -49,6 +51,10 @@ export function createGps({ clock, location }: Phone, outputs: Outputs): Gps {
   return {
     newest,
     onFix: fixes.on,
+    freshFix() {
+      const last = newest.getState();
+      return last && markingFitness(last.fix, clock.now() - last.arrivedAt) !== 'old' ? last.fix : null;
+    },
     need(mode) {
       const need = { mode };
       // A receiver that has been off opens with a cached fix.

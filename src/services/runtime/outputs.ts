@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Clock } from '../ports';
-import { createSwitch, listening } from './signal';
+import { attempt, createSwitch, listening } from './signal';
 
 /** A call that has not answered in this time has failed, and a failed one is made again this often. */
 export const RETRY_MS = 5_000;
@@ -29,11 +29,6 @@ interface Call {
   madeAt: number;
   failed: boolean;
   make: () => void;
-}
-
-/** Turns a throw into a rejection. */
-export async function attempt<T>(call: () => Promise<T>): Promise<T> {
-  return call();
 }
 
 export function createOutputs(clock: Clock): Outputs {

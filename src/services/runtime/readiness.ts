@@ -6,8 +6,7 @@ import type { Battery } from '../../lib/watch/watch';
 import type { Phone, PhoneSettings } from '../ports';
 import { answerTo } from './answerTo';
 import type { Gps } from './gps';
-import { attempt } from './outputs';
-import { listening } from './signal';
+import { attempt, listening } from './signal';
 
 export interface PhoneCondition {
   /** Null until the phone has answered. */

@@ -49,3 +49,8 @@ export function createSwitch(start: () => Stop): (on: boolean) => void {
     }
   };
 }
+
+/** Turns a throw into a rejection. */
+export async function attempt<T>(call: () => Promise<T>): Promise<T> {
+  return call();
+}

@@ -4,6 +4,7 @@ import type { Battery } from '../../lib/watch/watch';
 import type { Stop } from '../ports';
 import type { Runtime } from '../runtime';
 import { failingIn } from '../runtime/readiness';
+import { listening } from '../runtime/signal';
 
 const RECHECK_MS = 60_000;
 
@@ -25,6 +26,7 @@ export function createPhoneCare(runtime: Runtime, onBattery: (battery: Battery) 
     let known = readiness.condition.getState();
     const stops = [
       outputs.faults.subscribe(holdScreen),
+      listening(() => phone.settings.onReturn(screen.again)),
       readiness.condition.subscribe((condition, before) => {
         holdScreen();
         if (condition.battery && condition.battery !== before.battery) onBattery(condition.battery);

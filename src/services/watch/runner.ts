@@ -5,7 +5,7 @@ import { withRecent } from '../../lib/track/drift';
 import { extended, NO_TRACK, rejoined, type Track } from '../../lib/track/track';
 import { arm, step, type Outcome, type WatchEvent } from '../../lib/watch/engine';
 import type { Fix } from '../../lib/watch/fix';
-import { isDue, markingFitness } from '../../lib/watch/intake';
+import { isDue } from '../../lib/watch/intake';
 import { NO_GPS_MS } from '../../lib/watch/limits';
 import { logged, type Edit, type LogEntry } from '../../lib/watch/log';
 import { fixAgeMs } from '../../lib/watch/status';
@@ -121,12 +121,12 @@ export function createWatchRunner(runtime: Runtime): WatchRunner {
     carryOut(watch, entries, { track, recent: [] });
     const { battery } = readiness.condition.getState();
     if (battery) send({ type: 'battery', battery });
-    const newest = gps.newest.getState();
-    if (newest && markingFitness(newest.fix, watch.awakeAt - newest.arrivedAt) !== 'old') pace(newest.fix);
+    const fix = gps.freshFix();
+    if (fix) pace(fix);
   }
 
   function armAt(berth: Berth, track: Track) {
-    // iOS may refuse a first sound from the background, and the skipper hears how loud the phone is.
+    // The skipper hears that it is armed, and how loud the phone is.
     runtime.alerts.chime();
     takenAt = null;
     armedSinceLaunch = true;

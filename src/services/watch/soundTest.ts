@@ -12,7 +12,7 @@ export interface SoundTest {
   set: (on: boolean) => void;
 }
 
-/** Rings the real siren by every way that a drag would, and stops by itself. */
+/** Rings the real siren, and stops by itself. */
 export function createSoundTest({ phone, alerts, heartbeat, noticeSlot }: Runtime): SoundTest {
   const ringing = createStore(() => false);
   const notice = noticeSlot(TEST_NOTICE);
@@ -23,7 +23,8 @@ export function createSoundTest({ phone, alerts, heartbeat, noticeSlot }: Runtim
       const startedAt = phone.clock.now();
       const stops = [alerts.holdSiren(), heartbeat((now) => set(Math.abs(now - startedAt) < TEST_MS))];
       const words = { title: t('alarm.test.title'), body: t('alarm.test.body') };
-      notice(startedAt, () => ({ ...words, tone: 'siren', at: null, mutable: true }));
+      // Its notice only chimes: a siren from there would pass the test for a player that cannot be heard.
+      notice(startedAt, () => ({ ...words, tone: 'chime', at: null, mutable: true }));
       return () => {
         stops.forEach((stop) => stop());
         notice(null);
