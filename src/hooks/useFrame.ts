@@ -5,13 +5,8 @@ import { WIDE } from '../theme/tokens';
 export const FrameContext = createContext({ width: 0, height: 0 });
 
 /** The room that the app has, which in split screen is not the window's. */
-export function useFrame(): {
-  width: number;
-  height: number;
-  wide: boolean;
-  narrow: boolean;
-  short: boolean;
-} {
+export function useFrame(): Record<'wide' | 'narrow' | 'short' | 'onItsSide', boolean> & { height: number } {
   const { width, height } = use(FrameContext);
-  return { width, height, wide: width >= WIDE || width > height, narrow: width < 360, short: height < 600 };
+  const [wide, short] = [width >= WIDE || width > height, height < 600];
+  return { height, wide, short, narrow: width < 360, onItsSide: wide && short };
 }

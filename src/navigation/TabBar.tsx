@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { STATUS_LOOKS } from '../features/watch/StatusBanner';
 import { useStatus } from '../features/watch/useStatus';
 import { useFrame } from '../hooks/useFrame';
+import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { t } from '../i18n';
 import { usePalette } from '../theme/context';
-import { radius, space } from '../theme/tokens';
+import { radius, space, touch } from '../theme/tokens';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -38,6 +39,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { wide } = useFrame();
   usePreloadedTabs(navigation);
   useShowWatchOnArming(navigation);
+  if (useKeyboardShown()) return null;
+
   return (
     <View
       role="tablist"
@@ -84,6 +87,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderTopWidth: 3,
   },
-  wideTab: { flexDirection: 'row', gap: space.md },
+  wideTab: { minHeight: touch.least, flexDirection: 'row', gap: space.md },
   badge: { position: 'absolute', top: -3, right: -11, borderRadius: radius.round },
 });

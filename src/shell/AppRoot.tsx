@@ -28,17 +28,17 @@ function Opened() {
   return (
     <Themed>
       <Frame>
-        <MuteBar />
-        <CrewBar />
-        <Troubles />
-        <ErrorBoundary>
-          <BounceGuard>
+        <BounceGuard>
+          <MuteBar />
+          <CrewBar />
+          <Troubles />
+          <ErrorBoundary>
             <SheetHost>
               <Tabs />
             </SheetHost>
-          </BounceGuard>
-        </ErrorBoundary>
-        <StatusAnnouncement />
+          </ErrorBoundary>
+          <StatusAnnouncement />
+        </BounceGuard>
       </Frame>
     </Themed>
   );

@@ -11,7 +11,7 @@ import { createOverlays } from '../store/overlays';
 import { createSettings } from '../store/settings';
 import { createSetup } from '../store/setup';
 
-/** Wires the runners to the stores. It needs no screen, so a launch in the background keeps the watch too. */
+/** Wires the runners to the stores. A stored watch is running again before any screen is drawn. */
 export function createApp(services: Services): App {
   const [{ measurementSystem, regionCode }] = getLocales();
   // A browser names no measurement system.

@@ -1,7 +1,9 @@
+import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useFrame } from '../hooks/useFrame';
 import { usePalette } from '../theme/context';
-import { space } from '../theme/tokens';
+import { space, touch } from '../theme/tokens';
 import { Button } from './Button';
 import { Fill, Row } from './Row';
 import { Text } from './Text';
@@ -9,28 +11,37 @@ import { Text } from './Text';
 interface Props {
   title: string;
   detail: string;
-  action: string;
-  onPress: () => void;
+  /** It no longer rings, but its cause holds. */
+  muted?: boolean;
+  action?: Pick<ComponentProps<typeof Button>, 'label' | 'icon' | 'onPress'> | false;
 }
 
-/** What is ringing, and the button that quiets it. */
-export function AlarmBar({ title, detail, action, onPress }: Props) {
+/** What is wrong, and the one thing to do about it. */
+export function AlarmBar({ title, detail, muted, action }: Props) {
+  const { danger, dangerWash } = usePalette();
+  const paddingVertical = useFrame().short ? space.xs : space.sm;
+  const ink = muted ? 'danger' : 'onFill';
+  const bar = {
+    backgroundColor: muted ? dangerWash : danger,
+    paddingVertical,
+    minHeight: touch.main + 2 * paddingVertical,
+  };
   return (
-    <Row gap="md" style={[styles.bar, { backgroundColor: usePalette().danger }]}>
+    <Row gap="md" testID="alarm-bar" style={[styles.bar, bar]}>
       <Fill>
-        <Text kind="title" colour="onFill">
+        <Text kind="title" colour={ink} allowFontScaling={false}>
           {title}
         </Text>
-        <Text kind="small" colour="onFill">
+        <Text kind="small" colour={ink} maxFontSizeMultiplier={1.3}>
           {detail}
         </Text>
       </Fill>
-      <Button kind="plain" icon="volume-off" label={action} onPress={onPress} style={styles.button} />
+      {action && <Button kind="plain" {...action} style={styles.button} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingVertical: space.sm, paddingHorizontal: space.md },
+  bar: { paddingHorizontal: space.md },
   button: { maxWidth: '50%' },
 });

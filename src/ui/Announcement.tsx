@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 
@@ -11,9 +11,9 @@ export function Announcement({ text }: { text: string }) {
   }, [text]);
 
   return (
-    <Text aria-live="assertive" numberOfLines={1} style={styles.unseen}>
-      {text}
-    </Text>
+    <View aria-live="assertive" collapsable={false} style={styles.unseen}>
+      <Text numberOfLines={1}>{text}</Text>
+    </View>
   );
 }
 

@@ -42,6 +42,8 @@ export function Choice<T>({ label, options, value, onChange, nameOf, quiet, pict
               { backgroundColor: chosen ? accent : card, borderColor: chosen ? accent : border },
               quiet &&
                 chosen && { backgroundColor: accentWash, borderWidth: 2, paddingHorizontal: space.sm - 1 },
+              // A chip left alone on the last row must not stretch until it looks like a button.
+              options.length > 3 && { maxWidth: '60%' },
               options.length > 6 && styles.fourAbreast,
             ]}
           >

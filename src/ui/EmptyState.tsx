@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFrame } from '../hooks/useFrame';
 import { usePalette } from '../theme/context';
 import { radius, space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -16,11 +17,14 @@ interface Props {
 
 export function EmptyState({ icon, title, text, children }: Props) {
   const { accent, accentWash } = usePalette();
+  const { onItsSide } = useFrame();
   return (
     <View style={styles.state}>
-      <View style={[styles.ring, { backgroundColor: accentWash, borderColor: accent }]}>
-        <Icon name={icon} size={48} colour="accent" />
-      </View>
+      {!onItsSide && (
+        <View style={[styles.ring, { backgroundColor: accentWash, borderColor: accent }]}>
+          <Icon name={icon} size={48} colour="accent" />
+        </View>
+      )}
       <Text kind="title" style={styles.centred}>
         {title}
       </Text>

@@ -1,11 +1,14 @@
 import { useState, type ComponentRef, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 
 import { usePalette } from '../theme/context';
 import { PALETTES } from '../theme/palettes';
 import { radius, space, touch } from '../theme/tokens';
 import { Row } from './Row';
 import { Text } from './Text';
+
+/** Two fit abreast on a phone 360 wide. */
+const LEAST_WIDTH = 142;
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -31,10 +34,11 @@ export function Input({
   ...rest
 }: InputProps) {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const [focused, setFocused] = useState(false);
   const borderColor = palette[error ? 'danger' : focused ? 'accent' : 'edge'];
   return (
-    <View style={[styles.field, inRow && styles.inRow]}>
+    <View style={[styles.field, inRow && [styles.inRow, { flexBasis: LEAST_WIDTH * fontScale }]]}>
       <Text kind="label">{label}</Text>
       <Row
         style={[
@@ -51,7 +55,7 @@ export function Input({
           cursorColor={palette.accent}
           selectionColor={palette.edge}
           placeholderTextColor={palette.muted}
-          style={[styles.input, { color: palette.text }, style]}
+          style={[styles.input, { color: palette.text }, style, !rest.value && styles.empty]}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -81,7 +85,7 @@ export function Input({
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
-  inRow: { flexGrow: 1, flexShrink: 1, flexBasis: 142 },
+  inRow: { flexGrow: 1, flexShrink: 1 },
   box: { gap: 0, borderWidth: 1, borderRadius: radius.sm },
   focus: { outlineWidth: 1, outlineStyle: 'solid' },
   input: {
@@ -94,6 +98,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  empty: { fontWeight: '400' },
   suffix: { paddingRight: space.md },
   error: { fontWeight: '700' },
 });

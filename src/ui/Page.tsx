@@ -11,6 +11,7 @@ import {
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useFrame } from '../hooks/useFrame';
+import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { READABLE, space } from '../theme/tokens';
 import { BouncingContext } from './BounceGuard';
 import { Fill, Row } from './Row';
@@ -26,16 +27,26 @@ interface HeadProps {
 }
 
 export function PageHead({ title, subtitle, start, end }: HeadProps) {
-  const { short } = useFrame();
+  const { short, onItsSide } = useFrame();
+  const deaf = use(BouncingContext) && pageStyles.deaf;
   return (
-    <Row gap="md" style={[pageStyles.column, pageStyles.head, short && pageStyles.shortHead]}>
+    <Row
+      gap="md"
+      style={[
+        pageStyles.column,
+        pageStyles.head,
+        short && pageStyles.shortHead,
+        onItsSide && { paddingVertical: space.xs },
+        deaf,
+      ]}
+    >
       {start}
       <Fill style={!start && pageStyles.indent}>
         <Text kind="title" role="heading" numberOfLines={2}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text kind="caption" numberOfLines={2}>
+          <Text kind="caption" numberOfLines={3} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </Text>
         )}
@@ -86,7 +97,12 @@ export function Reveal({ when, children }: { when: unknown; children: ReactNode 
 
 export function PageFoot({ children }: { children: ReactNode }) {
   const deaf = use(BouncingContext) && pageStyles.deaf;
-  return children ? <View style={[pageStyles.column, pageStyles.foot, deaf]}>{children}</View> : null;
+  // On a phone on its side, the keyboard leaves room for the field and no more.
+  const { onItsSide } = useFrame();
+  const crowded = useKeyboardShown() && onItsSide;
+  return children && !crowded ? (
+    <View style={[pageStyles.column, pageStyles.foot, deaf]}>{children}</View>
+  ) : null;
 }
 
 export const pageStyles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useIsSeen } from '../hooks/useIsSeen';
 import { t } from '../i18n';
 import { decimalMark, figure, formatNumber } from '../i18n/format';
 import type { Range } from '../lib/units/range';
@@ -38,6 +39,8 @@ export function QuantityInput(props: QuantityInputProps) {
   const [typed, setTyped] = useState<{ text: string; value: number | null; unit: Unit } | null>(null);
   const [typing, setTyping] = useState(false);
 
+  const seen = useIsSeen();
+
   const unreadable = Number.isNaN(value);
   const isTyped = typed !== null && Object.is(typed.value, value);
   const text =
@@ -58,6 +61,8 @@ export function QuantityInput(props: QuantityInputProps) {
   // 120 is too long for a boat in metres, and right once the skipper switches to feet.
   const readAgain = useEffectEvent(() => {
     if (unreadable) take(text);
+    // A unit changed on another screen casts no doubt on what was typed here.
+    else if (!seen) setTyped(null);
   });
   // eslint-disable-next-line react-hooks/set-state-in-effect -- the new reading must reach the form too
   useEffect(() => readAgain(), [unit]);

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useApp } from '../hooks/useApp';
 import { useLive } from '../hooks/useLive';
@@ -7,9 +7,9 @@ import { usePalette } from '../theme/context';
 import { Fill } from './Row';
 import { CloseSheetContext } from './Sheet';
 
-/** Out of reach of screen readers and of the Tab key. */
+/** Out of reach of screen readers and of the Tab key. Never flattened, or Android would rebuild what is in it. */
 function covered(isCovered: boolean) {
-  return { 'aria-hidden': isCovered, inert: isCovered };
+  return { 'aria-hidden': isCovered, inert: isCovered, collapsable: false };
 }
 
 /**
@@ -22,14 +22,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
   const top = sheets.at(-1);
 
   useEffect(() => {
-    if (!top) return;
-    Keyboard.dismiss();
-    if (process.env.EXPO_OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      top.close();
-      return true;
-    });
-    return () => back.remove();
+    if (top) Keyboard.dismiss();
   }, [top]);
 
   return (

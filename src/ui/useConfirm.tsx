@@ -33,3 +33,14 @@ export function useConfirm(): (question: Question) => Promise<boolean> {
     return answer === true;
   };
 }
+
+export function useAskToDiscard(): () => Promise<boolean> {
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('common.unsaved.title'),
+      text: t('common.unsaved.text'),
+      yes: t('common.unsaved.yes'),
+      no: t('common.unsaved.no'),
+    });
+}

@@ -79,6 +79,7 @@ test('a change of rode waits for Confirm, and says first that it would put her o
   await app.type({ 'Rode out': '6' });
   await expect(app.text(/The boat is \d+ m outside this fence/)).toBeVisible();
   await app.tap('Close');
+  await app.tap(/^Discard/);
   await expect(app.button(/^Fence 56 m/)).toBeVisible();
 
   await adjust(app, /^Change the rode out/);

@@ -62,3 +62,26 @@ test('the skipper is told that re-arming leaves the crew behind', async ({ app }
   await app.tap('Re-arm');
   await expect(app.text('Your crew are not following this watch')).toBeVisible();
 });
+
+test('a muted drag stays in sight on other tabs, and leads to the Watch', async ({ app }) => {
+  await app.armQuickly();
+  await app.tab('Settings');
+  await app.panel('Fast drag');
+  await app.wait(150);
+  await app.tap('Mute 5 min');
+  await expect(app.screen.getByTestId('alarm-bar')).toContainText(/DRAGGINGMuted/);
+  await app.tap('Show');
+  await expect(app.status).toHaveText('DRAGGING');
+});
+
+test('a phone that is locked straight after Re-arm still gets its watch', async ({ app }) => {
+  await app.armQuickly();
+  await app.tap('Disarm');
+  await app.tap('Disarm');
+  await app.freeze();
+  await app.wait(30);
+  await app.tap('Re-arm');
+  await app.panel('Lock the phone');
+  await app.wait(5);
+  await expect(app.status).toHaveText('SAFE');
+});

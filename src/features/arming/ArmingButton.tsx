@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useUnit } from '../../hooks/useApp';
 import { useFrame } from '../../hooks/useFrame';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { t } from '../../i18n';
 import { reachesBottom, refusalOf, type Refusal } from '../../lib/fence/objections';
 import { space } from '../../theme/tokens';
@@ -21,8 +22,8 @@ interface Props {
 /** The next step towards an armed watch, beside whatever forbids it or should give pause. */
 export function ArmingButton({ arming, warning }: Props) {
   const unit = useUnit();
-  const { wide, short } = useFrame();
-  const onItsSide = wide && short;
+  const { onItsSide } = useFrame();
+  const typing = useKeyboardShown();
   const { type, tackle, marks, toMark, preview, doubt, busy, proceed } = arming;
   const refusal: Refusal | null =
     tackle && !reachesBottom(tackle) ? { kind: 'rodeTooShort' } : preview && refusalOf(preview);
@@ -37,7 +38,7 @@ export function ArmingButton({ arming, warning }: Props) {
       {toMark ? (
         // The choice is pinned with the button: a fence centred on a boat that already lies back is the classic false alarm.
         <View style={[{ gap: space.sm }, onItsSide && { flexDirection: 'row', alignItems: 'center' }]}>
-          <MethodChoice marking={arming.marking} />
+          {!typing && <MethodChoice marking={arming.marking} />}
           <Button
             icon="crosshairs-gps"
             label={t(`arming.mark.${thing}`)}

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { useUnit, useWatch } from '../../hooks/useApp';
 import { useFrame } from '../../hooks/useFrame';
@@ -15,6 +16,7 @@ import { Card } from '../../ui/Card';
 import { Note } from '../../ui/Note';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
+import { useAskToDiscard } from '../../ui/useConfirm';
 import { BerthPreview } from './BerthPreview';
 import { describeChange, describeDoubt, describeRefusal, describeTrespass } from './words';
 
@@ -58,6 +60,10 @@ export function ChangeSheet({ title, subtitle, next, onConfirm, onSector, otherA
         .filter(Boolean)
         .join(' ');
 
+  const [opened] = useState(next);
+  const edited = changeOf(opened, next) !== null || !shallow(opened.sector, next.sector);
+  const askToDiscard = useAskToDiscard();
+
   const footer = (
     <>
       {outcome !== '' && <Note small tone={refusal ? 'danger' : risky ? 'warn' : 'accent'} text={outcome} />}
@@ -75,7 +81,13 @@ export function ChangeSheet({ title, subtitle, next, onConfirm, onSector, otherA
   );
   const half = wide && { flex: 1 };
   return (
-    <Sheet title={title} subtitle={short ? undefined : subtitle} broad={wide} footer={footer}>
+    <Sheet
+      title={title}
+      subtitle={short ? undefined : subtitle}
+
+      mayClose={edited ? askToDiscard : undefined}
+      footer={footer}
+    >
       <View style={{ flexDirection: wide ? 'row-reverse' : 'column', gap: space.sm }}>
         <View style={half}>{children}</View>
         <Card flush style={half && [half, { alignSelf: 'flex-start' }]}>

@@ -10,7 +10,7 @@ import type { FenceType } from '../../lib/fence/berth';
 import { gpsMarginM } from '../../lib/fence/fence';
 import type { Fix } from '../../lib/watch/fix';
 import { markingFitness } from '../../lib/watch/intake';
-import { blocksArming } from '../../lib/watch/readiness';
+import { blinds, blocksArming } from '../../lib/watch/readiness';
 import { failingIn } from '../../services/runtime/readiness';
 import { Button } from '../../ui/Button';
 import { Note } from '../../ui/Note';
@@ -32,7 +32,7 @@ export function WaitForFixSheet({ type, bareFenceM, onFix }: Props) {
   const newest = usePosition();
   const ageMs = useNow() - (newest?.arrivedAt ?? 0);
   const faults = useLive(useApp().runtime.readiness.condition, (condition) =>
-    failingIn(condition).filter((check) => blocksArming(check) || check === 'precise'),
+    failingIn(condition).filter(blinds),
   );
   const blocked = faults.some(blocksArming);
   const fix = blocked ? undefined : newest?.fix;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
+import { AppState } from 'react-native';
 
 import { useApp, useUnit } from '../../hooks/useApp';
 import { t } from '../../i18n';
 import { fenceTypeOf, markSchema, type Berth } from '../../lib/fence/berth';
 import { trespassOf } from '../../lib/fence/objections';
 import { isVague, type Fix } from '../../lib/watch/fix';
-import { markingFitness } from '../../lib/watch/intake';
 import { blocksArming } from '../../lib/watch/readiness';
 import type { Runtime } from '../../services/runtime';
 import { failingIn } from '../../services/runtime/readiness';
@@ -14,24 +14,22 @@ import { useOpenReadiness } from '../ready/useReadiness';
 import { describeTrespass } from './words';
 
 /** After this the watch is armed without a fix, and says NO GPS: better than a skipper who thinks it is on. */
-const LONGEST_WAIT_S = 3;
+const LONGEST_WAIT_MS = 3_000;
 
-function whereSheIs({ gps, phone }: Runtime): Promise<Fix | null> {
-  const newest = gps.newest.getState();
-  if (newest && markingFitness(newest.fix, phone.clock.now() - newest.arrivedAt) !== 'old') {
-    return Promise.resolve(newest.fix);
-  }
-  return new Promise((resolve) => {
-    let waitedS = 0;
-    const finish = (fix: Fix | null) => {
-      stops.forEach((stop) => stop());
-      resolve(fix);
-    };
-    const count = () => {
-      if ((waitedS += 1) >= LONGEST_WAIT_S) finish(null);
-    };
-    const stops = [gps.onFix(finish), gps.need('foreground'), phone.clock.everySecond(count)];
-  });
+async function whereSheIs({ gps, phone, heartbeat }: Runtime): Promise<Fix | null> {
+  const startedAt = phone.clock.now();
+  const next = () =>
+    new Promise<Fix | null>((resolve) => {
+      const finish = (fix: Fix | null) => {
+        stops.forEach((stop) => stop());
+        resolve(fix);
+      };
+      const stops = [
+        gps.onFix(finish),
+        heartbeat((now) => Math.abs(now - startedAt) >= LONGEST_WAIT_MS && finish(null)),
+      ];
+    });
+  return gps.freshFix() ?? next();
 }
 
 /** The one way to start a watch: say first if she is outside it, then ask "Will it wake me?" if need be. */
@@ -48,6 +46,12 @@ export function useArm() {
       openReadiness();
       return;
     }
+    // From here on, a skipper who locks the phone straight away still gets their watch.
+    const release = runtime.gps.need('background');
+    await checkAndStart(berth, start).finally(release);
+  }
+
+  async function checkAndStart(berth: Berth, start: (berth: Berth) => void) {
     setBusy(true);
     const fix = await whereSheIs(runtime);
     setBusy(false);
@@ -55,7 +59,7 @@ export function useArm() {
     const trespass = fix && !isVague(fix) && trespassOf(berth, fix);
     // A ring belongs round wherever the phone now lies.
     const recentre = trespass && fenceTypeOf(berth) === 'ring';
-    if (trespass) {
+    if (trespass && AppState.currentState !== 'background') {
       const words = { title: t('arming.trespass.title'), text: describeTrespass(trespass, unit) };
       if (!(await confirm({ ...words, yes: t(recentre ? 'arming.recentre' : 'arming.armAnyway') }))) return;
     }

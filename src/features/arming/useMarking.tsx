@@ -39,7 +39,7 @@ export function useMarking(
   { type, tackle, index, toleranceM }: Target,
   initial: Entries = { method: 'here' },
 ) {
-  const { gps, phone } = useApp().runtime;
+  const { gps } = useApp().runtime;
   const openSheet = useOpenSheet();
   const [entries, setEntries] = useState(initial);
   const enter = (changes: Partial<Entries>) => setEntries((last) => ({ ...last, ...changes }));
@@ -63,11 +63,11 @@ export function useMarking(
       return null;
     }
     if (from) return markFrom(from);
-    const newest = gps.newest.getState();
-    const isGood = newest && markingFitness(newest.fix, phone.clock.now() - newest.arrivedAt) === 'good';
+    const fresh = gps.freshFix();
+    const isGood = fresh && markingFitness(fresh, 0) === 'good';
     const bareFenceM = swingM && swingM + toleranceM;
     const fix = isGood
-      ? newest.fix
+      ? fresh
       : await openSheet<Fix>((finish) => (
           <WaitForFixSheet type={type} bareFenceM={bareFenceM} onFix={finish} />
         ));

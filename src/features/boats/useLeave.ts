@@ -1,23 +1,17 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { t } from '../../i18n';
-import { useConfirm } from '../../ui/useConfirm';
+import { useAskToDiscard } from '../../ui/useConfirm';
 
 /** Every way out of an editor with changes asks first, except `finish`, which is for when they are dealt with. */
 export function useLeave(hasChanges: boolean, onFinished?: () => void) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const askToDiscard = useAskToDiscard();
   const [finished, setFinished] = useState(false);
   const back = () => navigation.goBack();
 
   usePreventRemove(hasChanges && !finished, ({ data }) => {
-    void confirm({
-      title: t('boats.unsaved.title'),
-      text: t('boats.unsaved.text'),
-      yes: t('boats.unsaved.yes'),
-      no: t('boats.unsaved.no'),
-    }).then((discard) => discard && navigation.dispatch(data.action));
+    void askToDiscard().then((discard) => discard && navigation.dispatch(data.action));
   });
 
   // After the render that lifts the guard.

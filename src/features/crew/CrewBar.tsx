@@ -47,8 +47,7 @@ export function CrewBar() {
         <AlarmBar
           title={t(`crew.word.${word}`)}
           detail={t('crew.bar', { name })}
-          action={t('crew.silence')}
-          onPress={crew.following.silence}
+          action={{ label: t('crew.silence'), icon: 'volume-off', onPress: crew.following.silence }}
         />
       )}
       <LooseEnds />

@@ -11,13 +11,12 @@ import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 
-/** The smaller fits whole between the sheet's head and foot on a phone on its side. */
-const QR_SIZES = { upright: 228, onItsSide: 183 };
+/** The smaller fits whole between the sheet's head and foot on a short screen. */
+const QR_SIZES = { usual: 228, small: 183 };
 
 function InviteCode({ invite }: { invite: string | null }) {
   const palette = usePalette();
-  const { wide, short } = useFrame();
-  const size = QR_SIZES[wide && short ? 'onItsSide' : 'upright'];
+  const size = QR_SIZES[useFrame().short ? 'small' : 'usual'];
   // A scanner needs four clear modules all round.
   const box = [styles.qr, { width: size + 2 * space.lg }];
   // Many scanners cannot read light modules on a dark ground.
@@ -38,6 +37,12 @@ export function InviteCard({ code, words, invite }: Credentials & { invite: stri
   return (
     <Card>
       <Row wrap gap="md" align="flex-start" style={styles.halves}>
+        <View style={styles.scanned}>
+          <InviteCode invite={invite} />
+          <Text kind="caption" style={styles.centred}>
+            {t('crew.share.scan')}
+          </Text>
+        </View>
         <View style={styles.spoken}>
           <View>
             <Text kind="label">{t('crew.join.code')}</Text>
@@ -51,12 +56,6 @@ export function InviteCard({ code, words, invite }: Credentials & { invite: stri
               {[words.slice(0, 3), words.slice(3)].map((line) => line.join('  ')).join('\n')}
             </Text>
           </View>
-        </View>
-        <View style={styles.scanned}>
-          <InviteCode invite={invite} />
-          <Text kind="caption" style={styles.centred}>
-            {t('crew.share.scan')}
-          </Text>
         </View>
       </Row>
     </Card>

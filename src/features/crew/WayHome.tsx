@@ -9,6 +9,7 @@ import { distanceFigure, formatBearing } from '../../i18n/format';
 import type { CrewEvent } from '../../lib/crew/event';
 import { wayHome } from '../../lib/crew/wayHome';
 import { NO_GPS_MS } from '../../lib/watch/limits';
+import { blinds } from '../../lib/watch/readiness';
 import { failingIn } from '../../services/runtime/readiness';
 import { space } from '../../theme/tokens';
 import { Button } from '../../ui/Button';
@@ -16,8 +17,6 @@ import { Card } from '../../ui/Card';
 import { Fill, Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { Arrow } from './Arrow';
-
-const LOCATION_CHECKS = ['location', 'locationOn', 'precise'] as const;
 
 /** The arrow back to the boat. `stale` when she may have moved since the event. */
 export function WayHome({ event, stale }: { event: CrewEvent; stale: boolean }) {
@@ -27,9 +26,7 @@ export function WayHome({ event, stale }: { event: CrewEvent; stale: boolean }) 
   const now = useNow();
   const here = usePosition();
   const compassDeg = useCompass();
-  const fault = useLive(readiness.condition, (condition) =>
-    LOCATION_CHECKS.find((check) => failingIn(condition).includes(check)),
-  );
+  const fault = useLive(readiness.condition, (condition) => failingIn(condition).find(blinds));
   const way = here && !fault && Math.abs(now - here.arrivedAt) < NO_GPS_MS ? wayHome(here.fix, event) : null;
   const figure = way && distanceFigure(way.distanceM, unit);
   const tight = narrow || short;

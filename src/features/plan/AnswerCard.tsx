@@ -73,7 +73,8 @@ function readoutsOf(file: BoatFile, plan: PlanResult) {
 }
 
 function roomOf({ input, swingRadiusM, clearanceLowM }: PlanResult): string {
-  if (swingRadiusM === null || clearanceLowM === null) return '';
+  // The verdict under it says when she would be aground.
+  if (swingRadiusM === null || clearanceLowM === null || clearanceLowM <= 0) return '';
   const unit = scaleOf(input).lengthUnit;
   return t(fenceTypeOf(input.conditions) === 'ring' ? 'plan.answer.depthOnly' : 'plan.answer.room', {
     swing: formatDistance(swingRadiusM, unit),

@@ -38,8 +38,8 @@ export function VerdictStrip({ plan, onPress }: { plan: PlanResult; onPress?: ()
   const line = (
     <Row>
       <Icon name={TONE_ICONS[tone]} colour={tone} />
-      <Fill>
-        <Text kind="strong" colour={tone} aria-live="polite" maxFontSizeMultiplier={1.3}>
+      <Fill aria-live="polite">
+        <Text kind="strong" colour={tone} maxFontSizeMultiplier={1.3}>
           {summaryOf(plan)}
         </Text>
       </Fill>

@@ -123,7 +123,7 @@ function Chart({
             />
             <BoatLayer type={fence.type} marks={shape.marks.map(project)} boat={drawn} />
           </Svg>
-          <PlotLabels fence={fence} shape={shape} camera={camera} colour={colour} />
+          <PlotLabels fence={fence} shape={shape} camera={camera} colour={colour} backed={pictured} />
         </View>
       </GestureDetector>
       {buttons && <PlotButtons upDeg={upDeg} zoom={zoom} onZoom={setZoom} extra={extraButton} />}

@@ -10,7 +10,8 @@ import { IconButton } from '../../ui/IconButton';
 
 /** For one hand, which cannot pinch. */
 const CLOSE_ZOOM = 3;
-const NORTH = 'M-4 10V-1L4 10V-1M-2.4 -7L0 -11L2.4 -7Z';
+const LETTER_N = 'M-4 5.5V-5.5L4 5.5V-5.5';
+const POINTER = 'M-4 -10L0 -16L4 -10Z';
 
 interface Props {
   upDeg: number;
@@ -26,14 +27,14 @@ export const PlotButtons = memo(function PlotButtons({ upDeg, zoom, onZoom, extr
   const needle = (
     <Svg width={32} height={32} viewBox="-16 -16 32 32">
       <Path
-        d={NORTH}
-        transform={`rotate(${-upDeg})`}
+        d={LETTER_N}
         fill="none"
         stroke={ink}
         strokeWidth={2.2}
         strokeLinejoin="round"
         strokeLinecap="round"
       />
+      <Path d={POINTER} transform={`rotate(${-upDeg})`} fill={ink} />
     </Svg>
   );
 

@@ -25,11 +25,13 @@ interface Props {
   shape: Shape;
   camera: Camera;
   colour: Colour;
+  /** Over imagery the words need a ground of their own. */
+  backed: boolean;
 }
 
-export function PlotLabels({ fence, shape, camera, colour }: Props) {
+export function PlotLabels({ fence, shape, camera, colour, backed }: Props) {
   const unit = useUnit();
-  const { muted } = usePalette();
+  const { muted, water } = usePalette();
   const { radiusM, swingM } = fence.circles[0];
   const centre = projector(camera)({ x: 0, y: 0 });
   const barM = scaleBarM(LONGEST_BAR / camera.pointsPerM, unit);
@@ -42,14 +44,16 @@ export function PlotLabels({ fence, shape, camera, colour }: Props) {
   const roomy = shape.marks.length === 1 && radiusM * camera.pointsPerM >= LEAST_LABELLED;
   const apart = shape.swing.length > 0 && (radiusM - swingM) * camera.pointsPerM > LABEL.height + 8;
   const label = (key: 'fence' | 'swing', lengthM: number, { x, y }: Point, ink: Colour) => (
-    <Text
-      kind="small"
-      colour={ink}
-      allowFontScaling={false}
-      style={[styles.label, { left: x - LABEL.width / 2, top: y }]}
-    >
-      {t(`plot.${key}`, { length: formatDistance(lengthM, unit) })}
-    </Text>
+    <View style={[styles.label, { left: x - LABEL.width / 2, top: y }]}>
+      <Text
+        kind="small"
+        colour={ink}
+        allowFontScaling={false}
+        style={backed && [styles.backing, { backgroundColor: water }]}
+      >
+        {t(`plot.${key}`, { length: formatDistance(lengthM, unit) })}
+      </Text>
+    </View>
   );
 
   return (
@@ -70,7 +74,8 @@ export function PlotLabels({ fence, shape, camera, colour }: Props) {
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', width: LABEL.width, textAlign: 'center' },
+  label: { position: 'absolute', width: LABEL.width, alignItems: 'center' },
+  backing: { paddingHorizontal: space.xs, borderRadius: space.xs },
   scale: { position: 'absolute', left: space.md, bottom: space.sm },
   bar: { height: 7, marginBottom: 3, borderWidth: 1.5, borderTopWidth: 0 },
 });

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useApp } from '../../hooks/useApp';
+import { useIsSeen } from '../../hooks/useIsSeen';
 import { useLive } from '../../hooks/useLive';
 import { t } from '../../i18n';
 import { failedChecks, findingsOn } from '../../lib/watch/readiness';
@@ -17,16 +18,18 @@ export function ReadySheet({ onDone }: { onDone: () => void }) {
   const { facts, battery } = useLive(runtime.readiness.condition, (condition) => condition);
   const testing = useLive(soundTest.ringing, (ringing) => ringing);
 
+  const seen = useIsSeen();
+
   useEffect(() => {
     settings.setState({ readinessSeen: true });
-    void runtime.readiness.refresh();
-    // Volume keys and a charging cable change things without the app ever leaving the screen.
-    const stop = runtime.phone.clock.everySecond(() => void runtime.readiness.refresh());
-    return () => {
-      stop();
-      soundTest.set(false);
-    };
-  }, [runtime, settings, soundTest]);
+    return () => soundTest.set(false);
+  }, [settings, soundTest]);
+
+  // Volume keys and a charging cable change things without the app ever leaving the screen.
+  useEffect(
+    () => (seen ? runtime.phone.clock.everySecond(() => void runtime.readiness.refresh()) : undefined),
+    [runtime, seen],
+  );
 
   const findings = facts ? findingsOn(facts, battery) : [];
   const failing = failedChecks(findings);

@@ -30,7 +30,7 @@ interface Props {
 
 export function RodeDrop({ file, onBack }: Props) {
   const { fleet } = useApp();
-  const { wide } = useFrame();
+  const { wide, short } = useFrame();
   const { plan, dropped, refusals, canArm, arming } = useDrop(file, onBack);
   const [picked, setPicked] = useState(0);
   const { rigs } = plan;
@@ -84,7 +84,7 @@ export function RodeDrop({ file, onBack }: Props) {
       aside={aside}
       footer={<ArmingButton arming={arming} warning={warning} />}
     >
-      {!wide && sideView}
+      {!wide && !short && sideView}
       {rigs.map((rig, index) => (
         <PayoutCard
           key={rig.rodeId}
@@ -99,6 +99,7 @@ export function RodeDrop({ file, onBack }: Props) {
           }}
         />
       ))}
+      {!wide && short && sideView}
       <DropFigures dropped={dropped} preview={arming.preview} />
       <ArmingCards arming={arming} />
     </Screen>

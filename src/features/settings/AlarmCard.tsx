@@ -8,6 +8,7 @@ import { space } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
+import { Pill } from '../../ui/Pill';
 import { Fill, Row } from '../../ui/Row';
 import { Slider } from '../../ui/Slider';
 import { Text } from '../../ui/Text';
@@ -25,7 +26,7 @@ export function AlarmCard() {
       <ListRow
         icon={ready ? 'bell-check' : 'bell-alert'}
         title={t('ready.title')}
-        detail={summary}
+        end={<Pill icon={ready ? 'check' : 'alert'} text={summary} alert={ready ? undefined : 'warn'} />}
         onPress={useOpenReadiness()}
       />
       <Divider />

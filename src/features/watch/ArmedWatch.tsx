@@ -15,6 +15,7 @@ import { LogCard } from './LogCard';
 import { Readouts } from './Readouts';
 import { STATUS_LOOKS, StatusBanner } from './StatusBanner';
 import { useStatusDetail } from './useStatus';
+import { WakeFaults } from './WakeFaults';
 import { WatchActions } from './WatchActions';
 import { WatchChips } from './WatchChips';
 import { WatchLayout } from './WatchLayout';
@@ -69,6 +70,7 @@ export function ArmedWatch({ berth, status }: { berth: Berth; status: Status }) 
     <WatchLayout
       banner={<Banner status={status} />}
       plot={<LivePlot fence={fence} loaM={berth.loaM} status={status} />}
+      urgent={STATUS_LOOKS[status].colour !== 'danger' && <WakeFaults />}
       footer={<WatchActions />}
     >
       <LiveReadouts fence={fence} />

@@ -41,10 +41,10 @@ export function FenceCard({ berth }: { berth: Berth }) {
   }
 
   return (
-    <Card flush>
+    <Card flush aria-live="polite">
       {/* Above the buttons, so that they stay under the thumb when it appears. */}
       {tightest && tightening && (
-        <Text kind="caption" colour="text" aria-live="polite" style={styles.why}>
+        <Text kind="caption" colour="text" style={styles.why}>
           {t(fenceTypeOf(berth) === 'ring' ? 'watch.tightestRing' : 'watch.tightest')}
         </Text>
       )}

@@ -10,16 +10,19 @@ interface Props {
   banner: ReactNode;
   /** It takes all the room that the rest leaves: beside them on a wide screen, above them otherwise. */
   plot: ReactNode;
+  /** Must be seen without scrolling, even at the plot's expense. */
+  urgent?: ReactNode;
   footer: ReactNode;
   children: ReactNode;
 }
 
-export function WatchLayout({ banner, plot, footer, children }: Props) {
+export function WatchLayout({ banner, plot, urgent, footer, children }: Props) {
   const { wide } = useFrame();
   return (
     <Split aside={wide && plot}>
       {banner}
       <Scroller>
+        {urgent}
         {!wide && plot}
         <View style={[pageStyles.column, styles.controls]}>{children}</View>
       </Scroller>

@@ -1,23 +1,16 @@
 import { useState } from 'react';
 
-import { useApp, useUnit, useWatch } from '../../hooks/useApp';
-import { useLive } from '../../hooks/useLive';
+import { useUnit, useWatch } from '../../hooks/useApp';
 import { t } from '../../i18n';
 import { describeCause } from '../../i18n/describeCause';
 import { formatClock, formatDuration } from '../../i18n/format';
 import type { Berth } from '../../lib/fence/berth';
 import { lastGap, sirenThatPassed } from '../../lib/watch/hindsight';
 import type { LogEntry } from '../../lib/watch/log';
-import type { Check } from '../../lib/watch/readiness';
-import { failingIn } from '../../services/runtime/readiness';
 import { Button } from '../../ui/Button';
 import { Note } from '../../ui/Note';
 import { Row } from '../../ui/Row';
-import { FaultNote } from '../ready/FaultNote';
 import { useEdit } from './useEdit';
-
-/** With one of these the watch is blind or dumb, which is too much for a chip to say. */
-const GRAVE: Check[] = ['location', 'locationOn', 'precise', 'volume', 'notifications'];
 
 /** What the skipper should know beyond the status word. Most nights it shows nothing. */
 export function WatchNotes({ berth }: { berth: Berth }) {
@@ -29,20 +22,14 @@ export function WatchNotes({ berth }: { berth: Berth }) {
       ? describeCause('battery', watch, unit)
       : null,
   );
-  const failing = useLive(useApp().runtime.readiness.condition, failingIn);
   const [dismissed, setDismissed] = useState<LogEntry[]>([]);
   const dismiss = (entry: LogEntry) => () => setDismissed([...dismissed, entry]);
   const gap = lastGap(log);
   const inside = useWatch(({ watch }) => watch?.beyond === false);
   const passed = inside && sirenThatPassed(log);
-  const grave = GRAVE.find((check) => failing.includes(check));
 
   return (
     <>
-      {grave && <FaultNote check={grave} />}
-      {failing.includes('alwaysOn') && (
-        <Note tone="warn" icon="cellphone-lock" text={t('watch.onlyWhileOpen')} />
-      )}
       {battery !== null && <Note tone="warn" icon="battery-alert" text={battery} />}
       {gap && !dismissed.includes(gap) && (
         <Note

@@ -27,12 +27,6 @@ export const boats = {
   belowKeel: 'The transducer cannot be deeper than her draft.',
   badName: 'Enter a name of up to %{most} characters.',
   inUse: 'The armed watch is using %{name}. Disarm before deleting. Edits here do not move the fence.',
-  unsaved: {
-    title: 'Leave without saving?',
-    text: 'What you have changed here will be lost.',
-    yes: 'Discard changes',
-    no: 'Keep editing',
-  },
   field: {
     name: 'Name',
     loaM: 'Length',

@@ -1,12 +1,17 @@
 export const common = {
-  appName: 'Rodestead',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
   dismiss: 'Dismiss',
   save: 'Save',
-  percent: '%{n} %',
+  unsaved: {
+    title: 'Leave without saving?',
+    text: 'What you have changed here will be lost.',
+    yes: 'Discard changes',
+    no: 'Keep editing',
+  },
+  percent: '%{n}\u00a0%',
   bearing: '%{degrees}°T',
   scope: '%{ratio}:1',
   position: {

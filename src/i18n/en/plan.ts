@@ -131,7 +131,8 @@ export const plan = {
     noBetterType: 'No anchor sets well here: look for another bottom.',
     thinMargin: 'Thin margin: %{anchor} holds only %{margin} the peak load.',
     noMargin: 'Inadequate: %{anchor} holds %{margin} the peak load, so expect to drag.',
-    marginCure: 'The margin is thin above %{wind}. This wind needs an anchor of %{mass}, or better shelter.',
+    marginCure:
+      'The margin is thin above %{wind}. Find better shelter: this wind would take an anchor of %{mass}.',
     noRodeReaches: 'No rode reaches the needed scope; closest is %{rode}.',
     rodeTooShort: '%{rode} does not reach the needed scope.',
     shortBy: 'It is %{short} short of %{needed}: find shallower water.',

@@ -43,7 +43,7 @@ export const ready = {
   },
   volume: {
     passed: 'Volume up',
-    fault: 'The media volume is too low for the siren to wake you.',
+    fault: 'The phone’s volume is too low for the siren to wake you.',
     repair: 'Turn the volume up',
   },
   exactAlarms: {

@@ -25,7 +25,7 @@ export const rode = {
   legend: '%{length} of %{part}',
   wind: 'Wind in the drawing',
   drawnIn: 'In a wind of %{wind}',
-  liftsAt: 'Lifts at %{wind}',
+  liftsAt: 'Straight at %{wind}',
   noPlan: {
     title: 'The plan has changed',
     text: 'The gear or the figures that it rested on have gone. Go back and plan again.',

@@ -2,7 +2,8 @@ export const settings = {
   title: 'Settings',
   alarm: 'Alarm',
   chime: 'Chime volume',
-  chimeHint: 'The soft warning before an alarm. The siren always rings at full volume.',
+  chimeHint:
+    'The soft warning before an alarm. This never lowers the siren, but the phone’s own volume does.',
   playChime: 'Play the chime',
   display: 'Display',
   night: 'Night view',

@@ -47,6 +47,7 @@ export const watch = {
   unverified: 'Mooring condition unverified',
   mute: 'Mute 5 min',
   muted: 'Muted',
+  show: 'Show',
   ringsAgain: 'Rings again in %{left}',
   swingMuted: 'Swing muted',
   muteLeft: '%{left} to go',

@@ -75,3 +75,8 @@ export function failedChecks(findings: Finding[]): Check[] {
 export function blocksArming(check: Check): boolean {
   return check === 'location' || check === 'locationOn';
 }
+
+/** With this failing, no fix is good enough to judge by. */
+export function blinds(check: Check): check is 'location' | 'locationOn' | 'precise' {
+  return blocksArming(check) || check === 'precise';
+}

@@ -8,9 +8,11 @@ const SIZES = {
   phone: { width: 390, height: 844 },
   side: { width: 844, height: 390 },
   tablet: { width: 1072, height: 768 },
+  // Brings out whatever the others must scroll to.
+  unrolled: { width: 360, height: 2200 },
 };
 const THEMES = ['light', 'dark', 'night'];
-/** Axe is slow, so each size gets it in one theme and each theme at least once. */
+/** Axe is slow, so each real size gets it in one theme and each theme at least once. */
 const AXED = ['small light', 'phone night', 'side dark', 'tablet light'];
 
 function layoutFaults() {
@@ -60,8 +62,8 @@ async function wear(page, theme) {
 }
 
 /**
- * Holds whatever is on screen to the quality floor, at four sizes and in three themes.
- * With SHOTS set to a folder, it saves all twelve pictures there too.
+ * Holds whatever is on screen to the quality floor, at each size and in three themes.
+ * With SHOTS set to a folder, it saves the pictures there too.
  */
 export async function audit(app, name) {
   const { page, screen } = app;

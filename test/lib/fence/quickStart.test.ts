@@ -1,5 +1,5 @@
 import { swingOf } from '../../../src/lib/fence/fence';
-import { answersOf, BLANK_RODE, quickTackle } from '../../../src/lib/fence/quickStart';
+import { answersOf, BLANK_RODE, quickStartSchema, quickTackle } from '../../../src/lib/fence/quickStart';
 
 const ANSWERS = {
   boatId: null,
@@ -41,4 +41,14 @@ test.each([
   { mode: 'ball' },
 ])('there is no tackle with %o', (changes) => {
   expect(tackle(changes)).toBeNull();
+});
+
+test('two rodes and a saved boat come back from their stored answers', () => {
+  const boat = { id: 'tern', name: 'Tern' };
+  const rodes = [
+    { outM: 34, ropeM: null },
+    { outM: 40, ropeM: 30 },
+  ];
+  const answers = { ...ANSWERS, boatId: 'tern', mode: 'bahamian', pennantM: 34, rodes };
+  expect(quickStartSchema.parse(answersOf(quickTackle(answers, boat)))).toEqual(answers);
 });

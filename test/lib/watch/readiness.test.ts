@@ -1,5 +1,5 @@
 import { WELL_SET_PHONE } from '../../../dev/sim/system';
-import { blocksArming, CHECKS, failedChecks, findingsOn } from '../../../src/lib/watch/readiness';
+import { blinds, blocksArming, CHECKS, failedChecks, findingsOn } from '../../../src/lib/watch/readiness';
 
 const findings = (changes, battery = WELL_SET_PHONE.battery) =>
   findingsOn({ ...WELL_SET_PHONE.facts, ...changes }, battery);
@@ -43,4 +43,8 @@ test('what the phone cannot tell is neither passed nor failed', () => {
 
 test('only having no location blocks arming', () => {
   expect(CHECKS.filter(blocksArming)).toEqual(['location', 'locationOn']);
+});
+
+test('approximate location blinds the watch too', () => {
+  expect(CHECKS.filter(blinds)).toEqual(['location', 'locationOn', 'precise']);
 });
