@@ -1,4 +1,4 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { space } from '../theme/tokens';
 
@@ -9,13 +9,21 @@ interface Props extends ViewProps {
 }
 
 export function Row({ gap = 'sm', align = 'center', wrap, style, ...rest }: Props) {
-  const flexWrap = wrap ? 'wrap' : 'nowrap';
   return (
-    <View style={[{ flexDirection: 'row', gap: space[gap], alignItems: align, flexWrap }, style]} {...rest} />
+    <View
+      style={[styles.row, wrap && styles.wrap, { gap: space[gap], alignItems: align }, style]}
+      {...rest}
+    />
   );
 }
 
 /** Takes whatever room its neighbours leave. */
 export function Fill({ style, ...rest }: ViewProps) {
-  return <View style={[{ flex: 1 }, style]} {...rest} />;
+  return <View style={[styles.fill, style]} {...rest} />;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
+});

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import type { TextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
 import { usePalette } from '../theme/context';
 import type { Colour } from '../theme/palettes';
@@ -16,11 +15,13 @@ export function Text({ kind = 'body', colour, style, ...rest }: Props) {
   const palette = usePalette();
   const color = palette[colour ?? (kind === 'caption' || kind === 'label' ? 'muted' : 'text')];
   return (
-    <PaperText
+    <NativeText
       // Text that is large already would only be cut off if it doubled.
       maxFontSizeMultiplier={type[kind].fontSize > 20 ? 1.3 : 2}
-      style={[type[kind], { color, flexShrink: 1, fontVariant: ['tabular-nums'] }, style]}
+      style={[styles.every, styles[kind], { color }, style]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...type, every: { flexShrink: 1, fontVariant: ['tabular-nums'] } });

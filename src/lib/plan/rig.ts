@@ -19,14 +19,32 @@ export interface Rig extends Pairing, AnchorCheck, RodeCheck {
 export function rigOf(anchorCheck: AnchorCheck, rodeCheck: RodeCheck): Rig {
   const held = rodeCheck.catenary.regime === 'hanging' ? offTheBottom(anchorCheck) : anchorCheck;
   const warnings = worstFirst(rodeCheck.warnings.concat(held.warnings));
+  // Spelt out, since spreading both checks into each of 400 pairings was a third of the planner's time.
+  const { rode, need, reaches, planned, payoutM, out, scope, catenary, straightWindKn, strengths, stowedM3 } =
+    rodeCheck;
+  const { anchor, holding, suitsBottom, holdingKg, marginRatio } = held;
   return {
-    ...rodeCheck,
-    ...held,
-    anchorId: held.anchor.id,
-    rodeId: rodeCheck.rode.id,
-    isShackled: rodeCheck.rode.shackledAnchorId === held.anchor.id,
+    rode,
+    need,
+    reaches,
+    planned,
+    payoutM,
+    out,
+    scope,
+    catenary,
+    straightWindKn,
+    strengths,
+    stowedM3,
+    anchor,
+    holding,
+    suitsBottom,
+    holdingKg,
+    marginRatio,
+    anchorId: anchor.id,
+    rodeId: rode.id,
+    isShackled: rode.shackledAnchorId === anchor.id,
     warnings,
-    verdict: verdictOf(warnings, held.marginRatio !== null),
+    verdict: verdictOf(warnings, marginRatio !== null),
   };
 }
 
