@@ -128,3 +128,17 @@ test('an armed watch that cannot be read is announced, and its text is kept', as
   await expect.poll(() => app.page.evaluate(() => localStorage.getItem('rodestead/armed'))).toBeNull();
   expect(await app.page.evaluate(() => Object.values(localStorage))).toContain('{"v":1,"data":{"wat');
 });
+
+test('the trial can watch by the browser’s own location', async ({ app, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 43.5, longitude: 16.4, accuracy: 8 });
+  await app.panel('Browser’s location');
+  await app.tab('Watch');
+  await expect(app.text('GPS ±8 m')).toBeVisible();
+  await app.armQuickly();
+  await context.setGeolocation({ latitude: 43.501, longitude: 16.4, accuracy: 8 });
+  await app.panel('10×');
+  await expect(app.status).toHaveText('DRAGGING');
+  await expect(app.tile('To anchor')).toContainText('111 m');
+  await app.panel('GPS silence');
+});

@@ -73,3 +73,17 @@ test('a siren that dies with the app is taken up by the system within 20 s', asy
   app.handset.kill();
   expect(await deliveries(app, 'Alarm cut off')).toEqual([20]);
 });
+
+test.each(['notifications', 'exactAlarms'])(
+  'held notices are posted again once %s is granted',
+  async (leave) => {
+    const app = await atAnchor();
+    app.handset.setFacts({ [leave]: false });
+    await app.runtime.readiness.refresh();
+    app.calls = [];
+    await app.runtime.readiness.repair(leave);
+    const ids = (notices) => notices.map(({ id }) => id).sort();
+    expect(ids(app.callsTo('notices.post').flat())).toEqual(ids(app.system().held));
+    expect(app.system().held).toHaveLength(14);
+  },
+);

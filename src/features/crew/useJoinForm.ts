@@ -7,7 +7,9 @@ import { t } from '../../i18n';
 import { readCode, readPassphrase, type Mistake } from '../../lib/crew/code';
 
 function nameMistake(read: string | string[] | Mistake, context: z.RefinementCtx) {
-  if (typeof read === 'object' && 'kind' in read) context.addIssue(t(`crew.join.mistake.${read.kind}`, read));
+  if (typeof read !== 'object' || !('kind' in read)) return;
+  const isBlank = 'found' in read && read.found === 0;
+  context.addIssue(t(`crew.join.mistake.${isBlank ? 'blank' : read.kind}`, read));
 }
 
 const schema = z.object({

@@ -130,6 +130,7 @@ export const crew = {
       'The boat has not been heard yet on %{code}. Check the code, and that the skipper has switched on “Share with crew”.',
     wrongPassphrase: 'Wrong passphrase. A boat is sharing on %{code}, but these words do not open her news.',
     mistake: {
+      blank: 'Ask the skipper for this. It is under Share on their Watch.',
       codeCharacter: 'No code has “%{typed}” in it. Check it with the skipper.',
       codeLength: 'A code has 8 characters, and this has %{found}.',
       wordCount: 'A passphrase has 6 words, and this has %{found}.',

@@ -31,6 +31,7 @@ export function createRuntime(phone: Phone, preferences: () => Preferences): Run
   // The receiver listens before the heartbeat, so a batch is taken before its deadlines are checked.
   const gps = createGps(phone, outputs);
   const heartbeat = createHeartbeat(phone, outputs);
+  const readiness = createReadiness(phone, gps);
   return {
     phone,
     preferences,
@@ -39,7 +40,7 @@ export function createRuntime(phone: Phone, preferences: () => Preferences): Run
     heartbeat,
     records: createRecords(phone, outputs),
     alerts: createAlerts(phone, outputs, heartbeat, () => preferences().chimeVolume),
-    readiness: createReadiness(phone, gps),
-    noticeSlot: (id) => createNoticeSlot(phone.notices, outputs, id),
+    readiness,
+    noticeSlot: (id) => createNoticeSlot(phone, outputs, readiness, id),
   };
 }

@@ -36,12 +36,14 @@ export function phoneOn(page) {
       for (const [label, text] of Object.entries(entries)) await app.field(label).fill(text);
     },
     /** Presses a control of the trial panel. */
-    panel(name) {
+    async panel(name) {
       const panel = page.getByRole('complementary');
-      return named(panel, 'button', name)
+      await named(panel, 'button', name)
         .or(named(panel, 'radio', name))
         .or(named(panel, 'switch', name))
         .click();
+      // Its first minutes are run at once, and must be over before the test goes on.
+      if (name === 'Start a demo night') await app.wait(0);
     },
     /** Runs the simulated clock on. */
     wait: (seconds) => page.evaluate((count) => window.trial.skip(count), seconds),
