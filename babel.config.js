@@ -1,5 +1,5 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Bundles only the Paper components that are used, which keeps a tenth off the bytecode.
+  // Bundles only the Paper components that are used.
   env: { production: { plugins: ['react-native-paper/babel'] } },
 };

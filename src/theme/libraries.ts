@@ -1,15 +1,15 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as PaperDefaults, type MD3Theme } from 'react-native-paper';
 
 import { PALETTES, type ThemeName } from './palettes';
 
 export function paperTheme(name: ThemeName): MD3Theme {
   const { accent, onFill, page, card, text, muted, edge, border, danger } = PALETTES[name];
   return {
-    ...MD3LightTheme,
+    ...PaperDefaults,
     dark: name !== 'light',
     colors: {
-      ...MD3LightTheme.colors,
+      ...PaperDefaults.colors,
       primary: accent,
       onPrimary: onFill,
       background: page,

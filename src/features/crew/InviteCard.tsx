@@ -1,5 +1,4 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { useFrame } from '../../hooks/useFrame';
 import { t } from '../../i18n';
@@ -8,6 +7,7 @@ import { usePalette } from '../../theme/context';
 import { PALETTES } from '../../theme/palettes';
 import { radius, space } from '../../theme/tokens';
 import { Card } from '../../ui/Card';
+import { QrCode } from '../../ui/QrCode';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 
@@ -26,8 +26,7 @@ function InviteCode({ invite }: { invite: string | null }) {
     return <ActivityIndicator aria-label={t('crew.share.sealing')} color={palette.accent} style={box} />;
   return (
     <View accessible role="img" aria-label={t('crew.share.qr')} style={[box, { backgroundColor: light }]}>
-      {/* A screen has no smudges to correct, and less correction makes larger modules. */}
-      <QRCode value={invite} size={size} ecl="L" color={dark} backgroundColor={light} />
+      <QrCode text={invite} size={size} ink={dark} />
     </View>
   );
 }
