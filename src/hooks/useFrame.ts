@@ -8,5 +8,5 @@ export const FrameContext = createContext({ width: 0, height: 0 });
 export function useFrame(): Record<'wide' | 'narrow' | 'short' | 'onItsSide', boolean> & { height: number } {
   const { width, height } = use(FrameContext);
   const [wide, short] = [width >= WIDE || width > height, height < 600];
-  return { height, wide, short, narrow: width < 360, onItsSide: wide && short };
+  return { height, wide, short, narrow: width < 375, onItsSide: wide && short };
 }

@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   },
   fourAbreast: { minWidth: '22%' },
   pictured: { minWidth: '30%', gap: space.xs, paddingHorizontal: space.xs },
-  name: { textAlign: 'center' },
+  name: { maxWidth: '100%', textAlign: 'center' },
 });
