@@ -85,3 +85,27 @@ test('a phone that is locked straight after Re-arm still gets its watch', async 
   await app.wait(5);
   await expect(app.status).toHaveText('SAFE');
 });
+
+test('a ring re-armed out of sight is never moved unasked, and rings if she has left it', async ({ app }) => {
+  await app.tab('Watch');
+  await app.choose('Med moor');
+  await app.type({ 'Boat length': '12' });
+  await app.armFirstNight();
+  await app.tap('Disarm');
+  await app.tap('Disarm');
+  await app.freeze();
+  await app.panel('Motor 30 m');
+  await app.wait(30);
+  await app.tap('Re-arm');
+  const { before, watch } = await app.page.evaluate(async () => {
+    const { view } = window.trial.app().watch;
+    const { berth } = view.getState();
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    await window.trial.skip(1);
+    window.trial.sea.steer(() => ({ tethers: [] }));
+    await window.trial.skip(15);
+    return { before: berth, watch: view.getState().watch };
+  });
+  expect(watch.berth).toEqual(before);
+  await app.expectSiren(true);
+});

@@ -56,10 +56,12 @@ export function useArm() {
     const fix = await whereSheIs(runtime);
     setBusy(false);
 
-    const trespass = fix && !isVague(fix) && trespassOf(berth, fix);
+    // With the phone locked nobody can be asked, so the berth is armed as it is and rings if she is outside.
+    const canAsk = AppState.currentState !== 'background';
+    const trespass = canAsk && fix && !isVague(fix) && trespassOf(berth, fix);
     // A ring belongs round wherever the phone now lies.
     const recentre = trespass && fenceTypeOf(berth) === 'ring';
-    if (trespass && AppState.currentState !== 'background') {
+    if (trespass) {
       const words = { title: t('arming.trespass.title'), text: describeTrespass(trespass, unit) };
       if (!(await confirm({ ...words, yes: t(recentre ? 'arming.recentre' : 'arming.armAnyway') }))) return;
     }
