@@ -1,5 +1,3 @@
-import { Divider } from 'react-native-paper';
-
 import { useApp, useOpenSheet, useUnit } from '../../hooks/useApp';
 import { useFrame } from '../../hooks/useFrame';
 import { t } from '../../i18n';
@@ -14,6 +12,7 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Reveal } from '../../ui/Page';
 import { Fill, Row } from '../../ui/Row';
+import { Rows } from '../../ui/Rows';
 import { Text } from '../../ui/Text';
 import { useConfirm } from '../../ui/useConfirm';
 import { BerthPreview } from './BerthPreview';
@@ -92,23 +91,22 @@ export function ArmingCards({ arming }: { arming: Arming }) {
       {preview && (
         <Card flush>
           {!wide && <ArmingPlot arming={arming} />}
-          <ListRow
-            icon="arrow-expand-horizontal"
-            title={t('arming.tolerance.title')}
-            detail={fenceSum(preview, unit)}
-            onPress={() => void change(preview, ToleranceSheet)}
-          />
-          {type !== 'ring' && (
-            <>
-              <Divider />
+          <Rows>
+            <ListRow
+              icon="arrow-expand-horizontal"
+              title={t('arming.tolerance.title')}
+              detail={fenceSum(preview, unit)}
+              onPress={() => void change(preview, ToleranceSheet)}
+            />
+            {type !== 'ring' && (
               <ListRow
                 icon="angle-acute"
                 title={t('arming.sector.title')}
                 detail={describeSector(preview.sector)}
                 onPress={() => void change(preview, SectorSheet)}
               />
-            </>
-          )}
+            )}
+          </Rows>
         </Card>
       )}
       {type !== 'ring' && <BlindSpot type={type} />}

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
 
 import { useApp, useSettings } from '../../hooks/useApp';
 import { t } from '../../i18n';
@@ -10,6 +9,7 @@ import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { Pill } from '../../ui/Pill';
 import { Fill, Row } from '../../ui/Row';
+import { Rows } from '../../ui/Rows';
 import { Slider } from '../../ui/Slider';
 import { Text } from '../../ui/Text';
 import { useOpenReadiness, useReadiness } from '../ready/useReadiness';
@@ -23,34 +23,35 @@ export function AlarmCard() {
   const { ready, summary } = useReadiness();
   return (
     <Card flush label={t('settings.alarm')}>
-      <ListRow
-        icon={ready ? 'bell-check' : 'bell-alert'}
-        title={t('ready.title')}
-        end={<Pill icon={ready ? 'check' : 'alert'} text={summary} alert={ready ? undefined : 'warn'} />}
-        onPress={useOpenReadiness()}
-      />
-      <Divider />
-      <View style={{ paddingHorizontal: space.lg, paddingVertical: space.md }}>
-        <Row style={{ justifyContent: 'space-between' }}>
-          <Text kind="heading">{t('settings.chime')}</Text>
-          <Text kind="strong">{formatPercent(volume)}</Text>
-        </Row>
-        <Text kind="caption">{t('settings.chimeHint')}</Text>
-        <Row gap="lg" style={{ paddingTop: space.xs }}>
-          <Fill>
-            <Slider
-              label={t('settings.chime')}
-              valueText={formatPercent(volume)}
-              range={CHIME_PERCENT}
-              step={10}
-              value={volume * 100}
-              onChange={(percent) => settings.setState({ chimeVolume: percent / 100 })}
-              onRelease={runtime.alerts.chime}
-            />
-          </Fill>
-          <IconButton icon="play" label={t('settings.playChime')} onPress={runtime.alerts.chime} />
-        </Row>
-      </View>
+      <Rows>
+        <ListRow
+          icon={ready ? 'bell-check' : 'bell-alert'}
+          title={t('ready.title')}
+          end={<Pill icon={ready ? 'check' : 'alert'} text={summary} alert={ready ? undefined : 'warn'} />}
+          onPress={useOpenReadiness()}
+        />
+        <View style={{ paddingHorizontal: space.lg, paddingVertical: space.md }}>
+          <Row style={{ justifyContent: 'space-between' }}>
+            <Text kind="heading">{t('settings.chime')}</Text>
+            <Text kind="strong">{formatPercent(volume)}</Text>
+          </Row>
+          <Text kind="caption">{t('settings.chimeHint')}</Text>
+          <Row gap="lg" style={{ paddingTop: space.xs }}>
+            <Fill>
+              <Slider
+                label={t('settings.chime')}
+                valueText={formatPercent(volume)}
+                range={CHIME_PERCENT}
+                step={10}
+                value={volume * 100}
+                onChange={(percent) => settings.setState({ chimeVolume: percent / 100 })}
+                onRelease={runtime.alerts.chime}
+              />
+            </Fill>
+            <IconButton icon="play" label={t('settings.playChime')} onPress={runtime.alerts.chime} />
+          </Row>
+        </View>
+      </Rows>
     </Card>
   );
 }

@@ -1,9 +1,8 @@
-import { Divider } from 'react-native-paper';
-
 import { useApp, useSettings } from '../../hooks/useApp';
 import { t } from '../../i18n';
 import { Card } from '../../ui/Card';
 import { SwitchRow } from '../../ui/ListRow';
+import { Rows } from '../../ui/Rows';
 import { Text } from '../../ui/Text';
 import { UnitChoice } from './UnitChoice';
 
@@ -13,21 +12,22 @@ export function DisplayCards() {
   return (
     <>
       <Card flush label={t('settings.display')}>
-        <SwitchRow
-          icon="weather-night"
-          title={t('settings.night')}
-          detail={t('settings.nightHint')}
-          on={night}
-          onChange={(on) => settings.setState({ night: on })}
-        />
-        <Divider />
-        <SwitchRow
-          icon="satellite-variant"
-          title={t('settings.satellite')}
-          detail={t(services.satellite ? 'settings.satelliteHint' : 'settings.noSatellite')}
-          on={satellite}
-          onChange={(on) => settings.setState({ satellite: on })}
-        />
+        <Rows>
+          <SwitchRow
+            icon="weather-night"
+            title={t('settings.night')}
+            detail={t('settings.nightHint')}
+            on={night}
+            onChange={(on) => settings.setState({ night: on })}
+          />
+          <SwitchRow
+            icon="satellite-variant"
+            title={t('settings.satellite')}
+            detail={t(services.satellite ? 'settings.satelliteHint' : 'settings.noSatellite')}
+            on={satellite}
+            onChange={(on) => settings.setState({ satellite: on })}
+          />
+        </Rows>
       </Card>
       <Card label={t('settings.units')}>
         <UnitChoice />

@@ -1,6 +1,3 @@
-import { Fragment } from 'react';
-import { Divider } from 'react-native-paper';
-
 import { useUnit } from '../../hooks/useApp';
 import { useRodeScale } from '../../hooks/useFleet';
 import { t } from '../../i18n';
@@ -10,6 +7,7 @@ import { fenceTypeOf, type Berth } from '../../lib/fence/berth';
 import { Card } from '../../ui/Card';
 import type { IconName } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { Rows } from '../../ui/Rows';
 import { Sheet } from '../../ui/Sheet';
 import { BlindSpot } from '../arming/BlindSpot';
 import { describeSector, fenceSum, fenceTitle } from '../arming/words';
@@ -69,18 +67,18 @@ export function AdjustSheet({ berth, onChosen }: { berth: Berth; onChosen: () =>
   return (
     <Sheet title={fenceTitle(berth, unit)} subtitle={fenceSum(berth, unit)}>
       <Card flush>
-        {entries.map(({ edit, index, ...words }, position) => (
-          <Fragment key={words.title}>
-            {position > 0 && <Divider />}
+        <Rows>
+          {entries.map(({ edit, index, ...words }) => (
             <ListRow
+              key={words.title}
               {...words}
               onPress={() => {
                 onChosen();
                 openEditor(edit, index);
               }}
             />
-          </Fragment>
-        ))}
+          ))}
+        </Rows>
       </Card>
       <BlindSpot type={type} />
     </Sheet>

@@ -1,3 +1,4 @@
+import { setBackSince } from '../watch/setBack';
 import type { CrewEvent } from './event';
 import type { CrewSubscription } from './subscription';
 
@@ -9,12 +10,11 @@ const BURST_MS = 3_000;
 
 /** A clock that is set back makes no news younger. */
 export function atTime(before: CrewSubscription, now: number): CrewSubscription {
-  const shiftMs = Math.min(0, now - before.awakeAt);
-  const shifted = (time: number | null) => (time === null ? null : time + shiftMs);
+  const shifted = setBackSince(before.awakeAt, now);
   return {
     ...before,
     awakeAt: now,
-    joinedAt: before.joinedAt + shiftMs,
+    joinedAt: shifted(before.joinedAt),
     lastEventAt: shifted(before.lastEventAt),
     arrivedAt: shifted(before.arrivedAt),
     firstArrivedAt: shifted(before.firstArrivedAt),

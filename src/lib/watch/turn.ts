@@ -1,4 +1,5 @@
 import type { LogEntry } from './log';
+import { setBackSince } from './setBack';
 import { CAUSES, type Cause, type Watch } from './watch';
 
 /** One run of the engine: its own copy of the watch to change, and what it has to report. */
@@ -14,22 +15,21 @@ export function report(turn: Turn, kind: 'chime' | 'siren' | 'passed' | 'muted',
 
 /** Copies the watch. If the clock was set back its times go back too, so that no deadline moves away. */
 export function beginTurn(before: Watch, now: number): Turn {
-  const shiftMs = Math.min(0, now - before.awakeAt);
-  const shifted = (time: number | null) => (time === null ? null : time + shiftMs);
+  const shifted = setBackSince(before.awakeAt, now);
   const watch: Watch = {
     ...before,
     awakeAt: now,
-    armedAt: before.armedAt + shiftMs,
+    armedAt: shifted(before.armedAt),
     lastFixAt: shifted(before.lastFixAt),
-    silentFrom: before.silentFrom + shiftMs,
-    sideSince: before.sideSince + shiftMs,
+    silentFrom: shifted(before.silentFrom),
+    sideSince: shifted(before.sideSince),
     alarms: {},
   };
   for (const cause of CAUSES) {
     const alarm = before.alarms[cause];
     if (!alarm) continue;
     watch.alarms[cause] = {
-      since: alarm.since + shiftMs,
+      since: shifted(alarm.since),
       passedAt: shifted(alarm.passedAt),
       mutedUntil: shifted(alarm.mutedUntil),
     };
